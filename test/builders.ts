@@ -1,6 +1,6 @@
 import { createRound, type RoundSetup } from '@/domain/round';
 import { DEFAULT_PUTT } from '@/domain/strokeSuggestion';
-import type { Course, Round, RoundHole, Stroke, StrokeDetails } from '@/domain/types';
+import type { Round, RoundHole, Stroke, StrokeDetails } from '@/domain/types';
 
 import { HERON_CREEK } from './courses';
 

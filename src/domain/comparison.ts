@@ -6,7 +6,7 @@ import {
   sumGolferScores,
   sumScores,
 } from './scoring';
-import type { Round } from './types';
+import type { Course, Round } from './types';
 
 /** Rounds are comparable when they are finished and share a course and a hole count. */
 export interface CourseLayout {
@@ -23,6 +23,10 @@ export interface BestRound {
 }
 
 export type RoundAchievement = 'first' | 'best' | 'tiedBest' | 'none';
+
+export function getCourseLayout(course: Course): CourseLayout {
+  return { courseId: course.id, holeCount: course.holes.length };
+}
 
 export function getRoundLayout(round: Round): CourseLayout {
   return { courseId: round.courseId, holeCount: round.holes.length };

@@ -1,3 +1,4 @@
+import type { BestRound } from './comparison';
 import { parseCourseRating, parseSlopeRating } from './course';
 import {
   createHandicapDraft,
@@ -109,6 +110,17 @@ export function validateRoundDraft(draft: RoundDraft): RoundValidation {
       teammates: invalidTeammate?.nameError ?? invalidTeammate?.handicapError,
     },
   };
+}
+
+/** Returns the id of the round that `choice` refers to, or null for no comparison. */
+export function resolveComparison(
+  choice: ComparisonChoice,
+  bestRound: BestRound | null,
+): string | null {
+  if (choice === 'none') {
+    return null;
+  }
+  return choice === 'best' ? (bestRound?.roundId ?? null) : choice.roundId;
 }
 
 function isSameName(left: { name: string }, right: { name: string }): boolean {

@@ -21,8 +21,8 @@ export function formatAverage(value: number | null): string {
   return value === null ? NO_VALUE : (Math.round(value * 10) / 10).toFixed(1);
 }
 
-export function formatPercent(share: number | null): string {
-  return share === null ? NO_VALUE : `${Math.round(share * 100)}%`;
+export function formatPercent(share: number): string {
+  return `${Math.round(share * 100)}%`;
 }
 
 /** Returns "+3", "−2" or "E". */
