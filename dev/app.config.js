@@ -17,5 +17,4 @@ module.exports = {
   userInterfaceStyle,
   experiments,
   platforms: [...platforms, 'web'],
-  web: { favicon: '../assets/icon.png' },
 };

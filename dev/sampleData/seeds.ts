@@ -1,0 +1,55 @@
+import type { SqlDriver } from '@/services/database/driver';
+import { openExpoDriver } from '@/services/database/expoDriver';
+import { openRepositories, type Repositories } from '@/services/database/repositories';
+import { createUuid } from '@/services/ids';
+
+import {
+  buildLimitCases,
+  buildLongHistory,
+  buildQuickCountHistory,
+  buildSeason,
+  type DataSet,
+} from './dataSets';
+
+const DATA_SET_BUILDERS = new Map<string, () => DataSet>([
+  ['sample', () => buildSeason(createUuid)],
+  ['unplayed', () => buildLongHistory(0, createUuid)],
+  ['single', () => buildLongHistory(1, createUuid)],
+  ['medium', () => buildLongHistory(100, createUuid)],
+  ['large', () => buildLongHistory(1000, createUuid)],
+  ['quick', () => buildQuickCountHistory(createUuid)],
+  ['limits', () => buildLimitCases(createUuid)],
+]);
+
+/** The player's name is written last, so its presence marks a complete data set. */
+async function storeDataSet(
+  repositories: Repositories,
+  { player, courses, rounds }: DataSet,
+): Promise<void> {
+  for (const course of courses) {
+    await repositories.courses.upsertCourse(course.id, course);
+    await repositories.courses.setCourseArchived(course.id, course.archived);
+  }
+  for (const round of rounds) {
+    await repositories.rounds.insertRound(round);
+  }
+  await repositories.player.upsertPlayer(player.name, player.handicapIndex);
+}
+
+/** Opens the separate database of `seedName`, and fills it on first use. */
+export async function openSeededDriver(seedName: string): Promise<SqlDriver> {
+  const buildDataSet = DATA_SET_BUILDERS.get(seedName);
+  if (!buildDataSet) {
+    throw new Error(
+      `Unknown seed "${seedName}"; expected one of ${[...DATA_SET_BUILDERS.keys()].join(', ')}`,
+    );
+  }
+  const driver = await openExpoDriver(`seed-${seedName}.db`);
+  const repositories = await openRepositories(driver, createUuid);
+  if ((await repositories.player.getPlayer()).name === '') {
+    // A reload may have interrupted an earlier attempt.
+    await driver.executeScript('DELETE FROM rounds');
+    await storeDataSet(repositories, buildDataSet());
+  }
+  return driver;
+}

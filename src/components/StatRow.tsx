@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import type { ColorToken } from '@/theme/colors';
+import { createThemedStyles } from '@/theme/useAppTheme';
+
+import { AppText } from './AppText';
+
+export interface Statistic {
+  label: string;
+  value: string;
+  color?: ColorToken;
+}
+
+/** Returns the statistics as text, for the accessibility label of a pressable card. */
+export function describeStatistics(statistics: readonly Statistic[]): string {
+  return statistics.map(({ label, value }) => `${label} ${value}`).join(', ');
+}
+
+interface StatRowProps {
+  statistics: readonly Statistic[];
+  isLarge?: boolean;
+  /** Shows every value in the muted colour. */
+  isMuted?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function StatRow({ statistics, isLarge, isMuted, style }: StatRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.row, style]}>
+      {statistics.map(({ label, value, color }, index) => (
+        <View
+          key={index}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.cell, isLarge && styles.largeCell]}
+        >
+          <AppText
+            variant={isLarge ? 'total' : 'statistic'}
+            color={isMuted ? 'onSurfaceVariant' : color}
+            isGridCell
+          >
+            {value}
+          </AppText>
+          <AppText variant="footnote" isGridCell>
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // The negative cell margin puts the first divider of each line outside the clipped row.
+  row: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 8, overflow: 'hidden' },
+  cell: {
+    flexGrow: 1,
+    alignItems: 'center',
+    minWidth: 52,
+    marginLeft: -1,
+    paddingHorizontal: 6,
+    borderLeftWidth: 1,
+    borderColor: colors.outlineVariant,
+  },
+  largeCell: { minWidth: '30%' },
+}));

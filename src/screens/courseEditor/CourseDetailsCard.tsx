@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { RatingNotice } from '@/components/RatingNotice';
+import { SegmentedControl } from '@/components/SegmentedControl';
+import { TextField } from '@/components/TextField';
+import { HOLE_COUNTS, type RatingCorrection } from '@/domain/course';
+import type { CourseDraft, CourseValidation } from '@/domain/courseDraft';
+import type { DraftUpdater } from '@/stores/useDraft';
+
+interface CourseDetailsCardProps {
+  draft: CourseDraft;
+  errors: CourseValidation['errors'];
+  ratingCorrection: RatingCorrection | null;
+  updateDraft: DraftUpdater<CourseDraft>;
+}
+
+export function CourseDetailsCard({
+  draft,
+  errors,
+  ratingCorrection,
+  updateDraft,
+}: CourseDetailsCardProps): ReactNode {
+  return (
+    <Card style={styles.card}>
+      <TextField
+        label="Course name"
+        value={draft.name}
+        error={errors.name}
+        onChange={(name) => updateDraft({ name })}
+      />
+      <View style={styles.row}>
+        <TextField
+          label="Tee name"
+          value={draft.teeName}
+          error={errors.teeName}
+          onChange={(teeName) => updateDraft({ teeName })}
+          style={styles.column}
+        />
+        <SegmentedControl
+          label="Course length"
+          kind="field"
+          options={HOLE_COUNTS}
+          formatOption={(holeCount) => `${holeCount} holes`}
+          value={draft.holeCount}
+          onChange={(holeCount) => updateDraft({ holeCount })}
+          style={[styles.column, styles.holeCount]}
+        />
+      </View>
+      <View style={styles.row}>
+        <TextField
+          label="Course rating"
+          keyboardType="decimal-pad"
+          value={draft.courseRating}
+          error={errors.courseRating}
+          onChange={(courseRating) => updateDraft({ courseRating })}
+          style={styles.column}
+        />
+        <TextField
+          label="Slope rating"
+          keyboardType="number-pad"
+          value={draft.slopeRating}
+          error={errors.slopeRating}
+          onChange={(slopeRating) => updateDraft({ slopeRating })}
+          style={styles.column}
+        />
+      </View>
+      {ratingCorrection && (
+        <RatingNotice
+          correction={ratingCorrection}
+          onCorrect={(courseRating) => updateDraft({ courseRating })}
+        />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, paddingTop: 14 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  column: { flex: 1 },
+  // Aligns with the outline of the text field beside it, which starts below its floating label.
+  holeCount: { minHeight: 52, marginTop: 6 },
+});

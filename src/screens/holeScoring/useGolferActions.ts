@@ -1,0 +1,78 @@
+import {
+  adjustQuickStrokes,
+  MAX_HOLE_STROKES,
+  removeStroke,
+  setQuickStrokes,
+  upsertStroke,
+} from '@/domain/holeEdits';
+import { countHoleStrokes, isLogged } from '@/domain/scoring';
+import { DEFAULT_PUTT } from '@/domain/strokeSuggestion';
+import type { RoundHole } from '@/domain/types';
+import { useDialog } from '@/hooks/useDialog';
+import { useHoleEditor, VIOLATION_MESSAGES } from '@/hooks/useOpenRound';
+import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useServices } from '@/hooks/useServices';
+import { hideToast, showToast } from '@/services/toast';
+
+interface GolferActions {
+  setCount: (strokeCount: number) => void;
+  incrementCount: () => void;
+  decrementCount: () => void;
+  addStroke: () => void;
+  addPutt: () => void;
+  editStroke: (strokeId: string) => void;
+}
+
+/** The golfer's controls on `hole`. Once strokes are logged, the counter adds and removes them. */
+export function useGolferActions(hole: RoundHole): GolferActions {
+  const navigation = useRootNavigation();
+  const { createId } = useServices();
+  const applyEdit = useHoleEditor(hole.number);
+  const showDialog = useDialog();
+
+  function openStrokeDetail(strokeId?: string): void {
+    // An Undo pressed in Stroke Detail would shift the index of the stroke being edited.
+    hideToast();
+    navigation.navigate('StrokeDetail', { strokeId });
+  }
+
+  function addStroke(): void {
+    if (hole.quickStrokes !== null) {
+      showDialog({
+        icon: 'format-list-numbered',
+        title: 'Log this hole stroke by stroke?',
+        message: `The strokes you log replace your count of ${hole.quickStrokes}, starting from the tee.`,
+        actions: [{ label: 'Log strokes', onPress: openStrokeDetail }],
+      });
+    } else if (countHoleStrokes(hole) === MAX_HOLE_STROKES) {
+      showToast(VIOLATION_MESSAGES.strokeLimit);
+    } else {
+      openStrokeDetail();
+    }
+  }
+
+  function removeLastStroke(): void {
+    const index = hole.strokes.length - 1;
+    const stroke = hole.strokes[index];
+    if (stroke && applyEdit((current) => removeStroke(current, stroke.id))) {
+      showToast(`Stroke ${index + 1} removed`, {
+        label: 'Undo',
+        onPress: () => applyEdit((current) => upsertStroke(current, stroke, index)),
+      });
+    }
+  }
+
+  function adjustCount(delta: number): void {
+    applyEdit((current) => adjustQuickStrokes(current, delta));
+  }
+
+  return {
+    setCount: (strokeCount) => applyEdit((current) => setQuickStrokes(current, strokeCount)),
+    incrementCount: isLogged(hole) ? addStroke : () => adjustCount(1),
+    decrementCount: isLogged(hole) ? removeLastStroke : () => adjustCount(-1),
+    addStroke,
+    addPutt: () =>
+      applyEdit((current) => upsertStroke(current, { ...DEFAULT_PUTT, id: createId() })),
+    editStroke: openStrokeDetail,
+  };
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Badge } from '@/components/Badge';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Layout';
+import { ScoreMark } from '@/components/round/ScoreMark';
+import { StrokeRow } from '@/components/round/StrokeRow';
+import { calculateHolePoints, getGolferScore, isLogged } from '@/domain/scoring';
+import type { RoundHole } from '@/domain/types';
+import { formatCount } from '@/format/text';
+
+function HoleCard({ hole }: { hole: RoundHole }): ReactNode {
+  const score = getGolferScore(hole);
+  const points = calculateHolePoints(score);
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <Row wraps gap={0} style={styles.title}>
+          <AppText variant="title" role="heading">{`Hole ${hole.number}`}</AppText>
+          <AppText variant="caption">{`Par ${hole.par} · Index ${hole.strokeIndex}`}</AppText>
+        </Row>
+        {points === null ? (
+          <Badge tone="neutral" label="Not scored" />
+        ) : (
+          <>
+            <Badge label={formatCount(points, 'point')} />
+            <ScoreMark strokeCount={score.strokeCount} par={hole.par} />
+          </>
+        )}
+      </Row>
+      {hole.strokes.map((stroke, index) => (
+        <StrokeRow key={stroke.id} stroke={stroke} strokeNumber={index + 1} />
+      ))}
+    </Card>
+  );
+}
+
+export function StrokesSegment({ holes }: { holes: readonly RoundHole[] }): ReactNode {
+  return (
+    <>
+      {!holes.some(isLogged) && (
+        <AppText variant="caption" align="center">
+          No hole in this round was logged stroke by stroke.
+        </AppText>
+      )}
+      {holes.map((hole) => (
+        <HoleCard key={hole.id} hole={hole} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0, paddingVertical: 2 },
+  header: { paddingVertical: 10 },
+  title: { flex: 1, columnGap: 10 },
+});
