@@ -19,6 +19,9 @@ function createProject(platform, testMatch) {
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',
       '^@(assets|dev|test)/(.*)$': '<rootDir>/$1/$2',
+      // Metro takes this source file. Jest would take the CommonJS build, which has no worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
@@ -26,6 +29,7 @@ function createProject(platform, testMatch) {
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
+    clearMocks: true,
     fakeTimers: { enableGlobally: true },
   };
 }

@@ -58,7 +58,7 @@ function simulateLongGame(
         ? 'fairway'
         : random.drawItem(['rough', 'rough', 'rough', 'rough', 'rough', 'water']);
   }
-  if (location === 'rough' && random.drawBoolean(0.3)) {
+  if (location === 'rough' && random.drawBoolean(0.55)) {
     return {
       strokes: [...strokes, createStroke('rough', 'iron6', 'punch', 'straight')],
       location: 'fairway',
@@ -92,7 +92,7 @@ export function simulateHole({ par, strokeIndex }: CourseHole, random: Random): 
   // A harder hole needs a longer approach club, give or take one.
   const club =
     APPROACH_CLUBS[Math.ceil(strokeIndex / 4) + random.drawItem([-1, 0, 0, 1])] ?? 'iron7';
-  if (random.drawBoolean(0.3)) {
+  if (random.drawBoolean(0.26)) {
     return [
       ...strokes,
       createStroke(location, club, 'full', 'straight'),

@@ -40,6 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: 12,
     paddingBottom: 166,
   },
-  // The width keeps text off the sun in the illustration.
-  compactContent: { width: '74%', gap: 2, paddingTop: 8, paddingRight: 0, paddingBottom: 136 },
+  // The width keeps text off the flag and the sun in the illustration.
+  compactContent: { width: '66%', gap: 2, paddingTop: 8, paddingRight: 0, paddingBottom: 136 },
 }));

@@ -14,6 +14,9 @@ import { Icon } from '../Icon';
 import { Fill, Row } from '../Layout';
 import { Touchable } from '../Touchable';
 
+const NUMBER_SIZE = 26;
+const COLUMN_GAP = 12;
+
 interface StrokeRowProps {
   stroke: Stroke;
   strokeNumber: number;
@@ -30,21 +33,27 @@ export function StrokeRow({ stroke, strokeNumber, onEdit }: StrokeRowProps): Rea
 
   const content = (
     <>
-      <Avatar text={String(strokeNumber)} textVariant="captionBold" size={26} />
-      <Fill>
-        <Row wraps gap={4} justify="space-between">
-          <View style={styles.text}>
-            <AppText variant="bodyBold">{clubLabel}</AppText>
-            <AppText variant="caption">{description}</AppText>
-          </View>
-          {stroke.penalty && <Badge tone="error" label="+1 penalty" />}
-        </Row>
-        {hasNote && !onEdit && (
-          <AppText variant="caption" color="onSurface">{`“${stroke.note}”`}</AppText>
-        )}
-      </Fill>
-      {hasNote && onEdit && <Icon name="note-text-outline" size={20} />}
-      <Icon name={DIRECTION_ICONS[stroke.direction]} size={20} />
+      <Row gap={COLUMN_GAP}>
+        <Avatar text={String(strokeNumber)} textVariant="captionBold" size={NUMBER_SIZE} />
+        <Fill>
+          <Row wraps gap={4} justify="space-between">
+            <View style={styles.text}>
+              <AppText variant="bodyBold">{clubLabel}</AppText>
+              <AppText variant="caption">{description}</AppText>
+            </View>
+            {stroke.penalty && <Badge isCompact tone="error" label="+1 penalty" />}
+          </Row>
+        </Fill>
+        {hasNote && onEdit && <Icon name="note-text-outline" size={20} />}
+        <Icon name={DIRECTION_ICONS[stroke.direction]} size={20} />
+      </Row>
+      {hasNote && !onEdit && (
+        <AppText
+          variant="caption"
+          color="onSurface"
+          style={styles.note}
+        >{`“${stroke.note}”`}</AppText>
+      )}
     </>
   );
 
@@ -61,14 +70,11 @@ export function StrokeRow({ stroke, strokeNumber, onEdit }: StrokeRowProps): Rea
 
 const useStyles = createThemedStyles((colors) => ({
   row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    minHeight: 50,
     paddingLeft: 5,
     paddingVertical: 6,
     borderTopWidth: 1,
     borderColor: colors.outlineVariant,
   },
   text: { flexShrink: 1 },
+  note: { paddingLeft: NUMBER_SIZE + COLUMN_GAP },
 }));

@@ -24,7 +24,7 @@ export function CoursesScreen(): ReactNode {
       <Screen layout="fixed" header={<TabHeader title="Courses" />}>
         <MessageView
           title="No courses yet"
-          message="Copy the pars and ratings from a scorecard once, and the course is ready for every round."
+          message="Copy a scorecard’s pars and ratings once, then play it as often as you like."
           actionLabel="Add course"
           onPress={addCourse}
         />

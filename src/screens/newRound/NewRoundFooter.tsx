@@ -7,7 +7,7 @@ import type { RoundValidation } from '@/domain/roundDraft';
 import { formatPlayingHandicap } from '@/format/scores';
 
 function describeBlocker(errors: RoundValidation['errors']): string | null {
-  if (errors.handicap) return 'Enter your index, or 54 if you have none';
+  if (errors.handicap) return 'Needs your index. New to golf? Use 54.';
   if (errors.courseRating) return 'Check the course rating';
   if (errors.slopeRating) return 'Check the slope';
   return errors.teammates ? 'Check your teammates’ details' : null;

@@ -13,7 +13,7 @@ import { version } from '../../../package.json';
 export function ProfileScreen(): ReactNode {
   const query = usePlayer();
   const header = <TabHeader title="Profile" />;
-  if (!query.isSuccess) {
+  if (query.data === undefined) {
     return <QueryFallbackScreen query={query} header={header} />;
   }
   const player = query.data;

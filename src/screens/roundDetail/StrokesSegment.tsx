@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
@@ -17,10 +17,10 @@ function HoleCard({ hole }: { hole: RoundHole }): ReactNode {
   return (
     <Card style={styles.card}>
       <Row style={styles.header}>
-        <Row wraps gap={0} style={styles.title}>
+        <View style={styles.title}>
           <AppText variant="title" role="heading">{`Hole ${hole.number}`}</AppText>
-          <AppText variant="caption">{`Par ${hole.par} · Index ${hole.strokeIndex}`}</AppText>
-        </Row>
+          <AppText variant="caption">{`Par ${hole.par} · Stroke index ${hole.strokeIndex}`}</AppText>
+        </View>
         {points === null ? (
           <Badge tone="neutral" label="Not scored" />
         ) : (
@@ -55,5 +55,5 @@ export function StrokesSegment({ holes }: { holes: readonly RoundHole[] }): Reac
 const styles = StyleSheet.create({
   card: { gap: 0, paddingVertical: 2 },
   header: { paddingVertical: 10 },
-  title: { flex: 1, columnGap: 10 },
+  title: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 10 },
 });
