@@ -6,7 +6,7 @@ import { openTestDatabase } from '@test/testDatabase';
 import { createRoundStore } from './roundStore';
 
 async function openStore(round: Round, otherRounds: Round[] = []) {
-  const { driver, rounds } = await openTestDatabase({ rounds: [round, ...otherRounds] });
+  const { driver, rounds } = await openTestDatabase({ rounds: [...otherRounds, round] });
   const store = createRoundStore(rounds, jest.fn());
   const { actions } = store.getState();
   await actions.openRound(round.id);
@@ -67,6 +67,17 @@ it('does not replace a round that has unsaved edits', async () => {
   actions.editHole(1, (hole) => setQuickStrokes(hole, 5));
 
   await expect(actions.openRound(otherRound.id)).rejects.toThrow('has unsaved changes');
+});
+
+it('clears the comparison of the open round when that round is deleted', async () => {
+  const comparisonRound = buildFinishedRound();
+  const { store, actions } = await openStore(buildRound({ compareRoundId: comparisonRound.id }), [
+    comparisonRound,
+  ]);
+
+  await actions.removeRound(comparisonRound.id);
+
+  expect(store.getState().round?.compareRoundId).toBeNull();
 });
 
 describe('a finished round', () => {

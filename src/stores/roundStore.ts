@@ -131,6 +131,8 @@ export function createRoundStore(
           await repository.removeRound(roundId);
           if (storedRound?.id === roundId) {
             setStoredRound(null);
+          } else if (storedRound?.compareRoundId === roundId) {
+            setFields({ compareRoundId: null });
           }
         }),
 

@@ -19,6 +19,7 @@ export interface CommandContext {
   actions: RoundActions;
   model: ReferenceModel;
   random: Random;
+  hasFailedSave: () => boolean;
 }
 
 /** Resolves to false if `promise` rejects with an injected failure. Any other error propagates. */
@@ -150,13 +151,16 @@ export const LIFECYCLE_COMMANDS: Record<string, (context: CommandContext) => Pro
       model.acknowledgeSave();
     }
   },
-  async openRound({ actions, model, random }) {
+  async openRound({ actions, model, random, hasFailedSave }) {
     const round = random.drawItem([null, ...model.storedRounds.values()]);
     if (round && (await checkSuccess(actions.openRound(round.id)))) {
       model.loadRound({
         ...round,
         status: round.status === 'paused' ? 'in_progress' : round.status,
       });
+      if (!hasFailedSave()) {
+        model.acknowledgeSave();
+      }
     }
   },
   async pauseRound({ actions, model }) {
@@ -173,12 +177,7 @@ export const LIFECYCLE_COMMANDS: Record<string, (context: CommandContext) => Pro
     }
   },
   async removeRound({ actions, model, random }) {
-    const roundId = random.drawItem([
-      undefined,
-      undefined,
-      undefined,
-      ...model.storedRounds.keys(),
-    ]);
+    const roundId = random.drawItem([null, null, null, ...model.storedRounds.keys()]);
     if (roundId && random.drawBoolean(0.4) && (await checkSuccess(actions.removeRound(roundId)))) {
       model.removeRound(roundId);
     }
