@@ -1,6 +1,8 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { createPlayerQuery } from '@/hooks/queries';
 import type { AppServices } from '@/hooks/useServices';
+import { createHomeQuery } from '@/screens/home/homeQuery';
 import { openRepositories } from '@/services/database/repositories';
 import type { PlatformServices } from '@/services/platformServices';
 import { createQueryClient, refreshQueries } from '@/services/queryClient';
@@ -13,7 +15,7 @@ export interface StartedApp {
   hasRoundInProgress: boolean;
 }
 
-/** Opens and migrates the database, and opens the round in progress if there is one. */
+/** Opens and migrates the database, loads Home's data and opens any round in progress. */
 export async function startApp({
   openDriver,
   createId,
@@ -23,7 +25,11 @@ export async function startApp({
   const queryClient = createQueryClient();
   const roundStore = createRoundStore(repositories.rounds, () => showToast(SAVE_FAILED_MESSAGE));
 
-  const activeRound = await repositories.rounds.findActiveRound();
+  const [activeRound] = await Promise.all([
+    repositories.rounds.findActiveRound(),
+    queryClient.prefetchQuery(createHomeQuery(repositories)),
+    queryClient.prefetchQuery(createPlayerQuery(repositories.player)),
+  ]);
   const hasRoundInProgress = activeRound?.status === 'in_progress';
   if (hasRoundInProgress) {
     await roundStore.getState().actions.openRound(activeRound.id);

@@ -13,6 +13,7 @@ import type { ClubUsage } from '@/domain/strokeSuggestion';
 import type { Course, Player, Round } from '@/domain/types';
 import { formatGolferName } from '@/format/rounds';
 import type { HistoryRepository } from '@/services/database/historyRepository';
+import type { PlayerRepository } from '@/services/database/playerRepository';
 import type { RoundCursor, RoundFilter } from '@/services/database/roundReads';
 
 import { useServices } from './useServices';
@@ -21,9 +22,12 @@ import { useServices } from './useServices';
 
 const ROUND_PAGE_SIZE = 10;
 
+export function createPlayerQuery(player: PlayerRepository): UseQueryOptions<Player> {
+  return queryOptions<Player>({ queryKey: ['player'], queryFn: player.getPlayer });
+}
+
 export function usePlayer(): UseQueryResult<Player> {
-  const { player } = useServices();
-  return useQuery({ queryKey: ['player'], queryFn: player.getPlayer });
+  return useQuery(createPlayerQuery(useServices().player));
 }
 
 export function useGolferName(): string {

@@ -1,7 +1,10 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { sumGolferScores } from '@/domain/scoring';
 import type { Round } from '@/domain/types';
 import { formatCount } from '@/format/text';
 
+import { createNewRoundQuery } from './newRoundQuery';
 import { useDialog } from './useDialog';
 import { useExclusiveAction } from './useExclusiveAction';
 import { useRoundActions } from './useOpenRound';
@@ -19,7 +22,8 @@ interface RoundNavigation {
 
 export function useRoundNavigation(): RoundNavigation {
   const navigation = useRootNavigation();
-  const { courses, rounds, refreshQueries } = useServices();
+  const services = useServices();
+  const queryClient = useQueryClient();
   const { openRound } = useRoundActions();
   const showDialog = useDialog();
   const runAction = useExclusiveAction();
@@ -27,14 +31,14 @@ export function useRoundNavigation(): RoundNavigation {
   function openScoring(roundId: string): void {
     runAction(async () => {
       await openRound(roundId);
-      refreshQueries();
+      services.refreshQueries();
       navigation.navigate('HoleScoring');
     }, READ_FAILED_MESSAGE);
   }
 
   async function navigateToForm(abandonedRoundId?: string): Promise<void> {
-    const hasCourse = (await courses.listCourses()).some((course) => !course.archived);
-    if (hasCourse) {
+    const defaults = await queryClient.fetchQuery(createNewRoundQuery(services));
+    if (defaults) {
       navigation.navigate('NewRound', { abandonedRoundId });
     } else {
       navigation.navigate('CourseEditor', { newRoundParams: { abandonedRoundId } });
@@ -60,7 +64,7 @@ export function useRoundNavigation(): RoundNavigation {
 
   function openNewRound(): void {
     runAction(async () => {
-      const activeRound = await rounds.findActiveRound();
+      const activeRound = await services.rounds.findActiveRound();
       if (activeRound) {
         confirmAbandon(activeRound);
       } else {

@@ -1,16 +1,19 @@
 import { DefaultTheme, type Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, DARK_COLORS, LIGHT_COLORS } from './colors';
 import { RADIUS } from './metrics';
 import { FONT_FAMILIES } from './typography';
 
-export type AppTheme = MD3Theme & { colors: Colors };
+export type AppTheme = Pick<MD3Theme, 'dark' | 'roundness' | 'fonts' | 'colors'> & {
+  colors: Colors;
+};
 
-function createPaperTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
+/** Importing Paper's own themes as a base would put all of Paper into the bundle. */
+function createPaperTheme(colors: Colors): AppTheme {
   const { primary, onPrimary, primaryContainer, surface } = colors;
   return {
-    ...baseTheme,
+    dark: colors === DARK_COLORS,
     roundness: RADIUS.field,
     fonts: configureFonts({
       config: { fontFamily: FONT_FAMILIES.medium, fontWeight: undefined, letterSpacing: 0 },
@@ -45,8 +48,8 @@ function createPaperTheme(baseTheme: MD3Theme, colors: Colors): AppTheme {
 }
 
 export const PAPER_THEMES = {
-  light: createPaperTheme(MD3LightTheme, LIGHT_COLORS),
-  dark: createPaperTheme(MD3DarkTheme, DARK_COLORS),
+  light: createPaperTheme(LIGHT_COLORS),
+  dark: createPaperTheme(DARK_COLORS),
 };
 
 /** React Navigation draws no text in this app, so only its colours are themed. */

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Banner } from '@/components/Banner';
-import type { Player } from '@/domain/types';
 import { formatHandicapIndex } from '@/format/scores';
+import { usePlayer } from '@/hooks/queries';
 
 function getGreeting(): string {
   const hour = new Date().getHours();
@@ -19,23 +19,21 @@ function subscribeToAppState(onChange: () => void): () => void {
   return () => subscription.remove();
 }
 
-export function HomeBanner({ player }: { player: Player }): ReactNode {
+export function HomeBanner(): ReactNode {
+  const { name = '', handicapIndex = null } = usePlayer().data ?? {};
   const insets = useSafeAreaInsets();
   // Home stays mounted for days, so the greeting is re-read whenever the app returns.
   const greeting = useSyncExternalStore(subscribeToAppState, getGreeting);
-  const [firstName] = player.name.split(' ');
+  const [firstName] = name.split(' ');
   return (
     <Banner topInset={insets.top}>
       <AppText variant="display" color="onHeader" role="heading" numberOfLines={2}>
         {firstName ? `${greeting}, ${firstName}` : 'Niblick'}
       </AppText>
-      {player.handicapIndex === null ? (
+      {handicapIndex === null ? (
         <AppText color="onHeader">Every stroke counts.</AppText>
       ) : (
-        <Badge
-          tone="header"
-          label={`Handicap index ${formatHandicapIndex(player.handicapIndex)}`}
-        />
+        <Badge tone="header" label={`Handicap index ${formatHandicapIndex(handicapIndex)}`} />
       )}
     </Banner>
   );

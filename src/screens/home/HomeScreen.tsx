@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { TabHeader } from '@/components/Headers';
@@ -5,22 +6,31 @@ import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { RoundListItem } from '@/components/round/RoundListItem';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { useCourses, useRoundPages } from '@/hooks/queries';
+import { useServices } from '@/hooks/useServices';
 
 import { ActiveRoundCard } from './ActiveRoundCard';
 import { AveragesCard } from './AveragesCard';
 import { FeatureList } from './FeatureList';
 import { HomeBanner } from './HomeBanner';
+import { createHomeQuery } from './homeQuery';
 import { NextStepCard } from './NextStepCard';
-import { useHomeData } from './useHomeData';
+
+/** Loads the first page of Courses and History once Home is shown, so that they open with content. */
+function TabDataPreloader(): ReactNode {
+  useCourses();
+  useRoundPages({});
+  return null;
+}
 
 export function HomeScreen(): ReactNode {
-  const query = useHomeData();
+  const query = useQuery(createHomeQuery(useServices()));
   if (!query.isSuccess) {
     return <QueryFallbackScreen query={query} header={<TabHeader title="Niblick" />} />;
   }
-  const { player, defaultCourse, activeRound, latestRound, averages } = query.data;
+  const { defaultCourse, activeRound, latestRound, averages } = query.data;
   return (
-    <Screen banner={<HomeBanner player={player} />}>
+    <Screen banner={<HomeBanner />}>
       {activeRound ? (
         <ActiveRoundCard round={activeRound} />
       ) : (
@@ -34,6 +44,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <FeatureList />
       )}
+      <TabDataPreloader />
     </Screen>
   );
 }

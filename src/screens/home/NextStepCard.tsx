@@ -6,9 +6,9 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { getCourseLayout } from '@/domain/comparison';
 import type { Course } from '@/domain/types';
+import { formatShortDate } from '@/format/dates';
 import { describeCourse } from '@/format/rounds';
-import { joinDetails } from '@/format/text';
-import { useBestRound } from '@/hooks/queries';
+import { useBestRound, useRound } from '@/hooks/queries';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useRoundNavigation } from '@/hooks/useRoundNavigation';
 
@@ -35,7 +35,8 @@ function CoursePrompt({ hasPlayed }: { hasPlayed: boolean }): ReactNode {
 
 function RoundPrompt({ course, hasPlayed }: { course: Course; hasPlayed: boolean }): ReactNode {
   const { openNewRound } = useRoundNavigation();
-  const bestRound = useBestRound(getCourseLayout(course)).data;
+  const best = useBestRound(getCourseLayout(course)).data;
+  const bestRound = useRound(best?.roundId ?? null).data;
   return (
     <>
       <AppText variant="headline" role="heading">
@@ -44,7 +45,9 @@ function RoundPrompt({ course, hasPlayed }: { course: Course; hasPlayed: boolean
       <View>
         <AppText variant="bodyBold">{course.name}</AppText>
         <AppText variant="bodySmall" color="onSurfaceVariant">
-          {joinDetails(describeCourse(course), bestRound && `Best ${bestRound.gross}`)}
+          {best && bestRound
+            ? `Your score to beat is ${best.gross}, from ${formatShortDate(bestRound.startedAt)}`
+            : describeCourse(course)}
         </AppText>
       </View>
       <Button

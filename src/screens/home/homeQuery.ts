@@ -1,15 +1,13 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
 
 import { calculateRoundAverages, type RoundAverages } from '@/domain/insights/averages';
 import { createRoundOverview, type RoundOverview } from '@/domain/roundOverview';
-import type { Course, Player, Round } from '@/domain/types';
-import { useServices } from '@/hooks/useServices';
+import type { Course, Round } from '@/domain/types';
 import type { Repositories } from '@/services/database/repositories';
 
 const AVERAGED_ROUND_COUNT = 5;
 
 interface HomeData {
-  player: Player;
   /** The course that New Round starts with. */
   defaultCourse: Course | null;
   activeRound: Round | null;
@@ -17,10 +15,9 @@ interface HomeData {
   averages: RoundAverages | null;
 }
 
-async function loadHomeData({ player, courses, rounds }: Repositories): Promise<HomeData> {
+async function loadHomeData({ courses, rounds }: Repositories): Promise<HomeData> {
   const recentRounds = await rounds.listRounds({ isFinishedOnly: true }, AVERAGED_ROUND_COUNT);
   return {
-    player: await player.getPlayer(),
     defaultCourse: (await courses.listCourses()).find((course) => !course.archived) ?? null,
     activeRound: await rounds.findActiveRound(),
     latestRound: recentRounds[0] ? createRoundOverview(recentRounds[0]) : null,
@@ -28,7 +25,6 @@ async function loadHomeData({ player, courses, rounds }: Repositories): Promise<
   };
 }
 
-export function useHomeData(): UseQueryResult<HomeData> {
-  const services = useServices();
-  return useQuery({ queryKey: ['home'], queryFn: () => loadHomeData(services) });
+export function createHomeQuery(repositories: Repositories): UseQueryOptions<HomeData> {
+  return queryOptions<HomeData>({ queryKey: ['home'], queryFn: () => loadHomeData(repositories) });
 }

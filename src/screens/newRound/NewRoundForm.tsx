@@ -13,7 +13,7 @@ import {
   resolveComparison,
   validateRoundDraft,
 } from '@/domain/roundDraft';
-import type { Course, TeammateDetails } from '@/domain/types';
+import type { NewRoundDefaults } from '@/hooks/newRoundQuery';
 import { createBestRoundQuery } from '@/hooks/queries';
 import { useDialog } from '@/hooks/useDialog';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
@@ -29,13 +29,6 @@ import { CourseSection } from './CourseSection';
 import { HandicapSection } from './HandicapSection';
 import { NewRoundFooter } from './NewRoundFooter';
 import { TeammateSection } from './TeammateSection';
-
-export interface NewRoundDefaults {
-  courses: readonly Course[];
-  defaultCourse: Course;
-  handicapIndex: number | null;
-  recentTeammates: readonly TeammateDetails[];
-}
 
 interface NewRoundFormProps extends NewRoundParams {
   header: ReactNode;

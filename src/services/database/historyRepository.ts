@@ -47,14 +47,17 @@ export function createHistoryRepository(database: Database): HistoryRepository {
 
     listHoleRecords(layout, excludedRoundId) {
       const { sql, parameters } = buildRoundCondition({ ...layout, isFinishedOnly: true });
+      // Without MATERIALIZED, SQLite sums each hole's strokes once for min() and again for avg().
       return database.selectRows<HoleRecord>(
-        `SELECT
+        `WITH totals AS MATERIALIZED (
+           SELECT hole_number, stroke_count FROM hole_totals
+           WHERE round_id IN (SELECT id FROM rounds WHERE ${sql} AND id <> ?)
+         )
+         SELECT
            hole_number AS holeNumber,
            min(stroke_count) AS bestStrokeCount,
            avg(stroke_count) AS averageStrokeCount
-         FROM hole_totals
-         WHERE round_id IN (SELECT id FROM rounds WHERE ${sql} AND id <> ?)
-         GROUP BY hole_number`,
+         FROM totals GROUP BY hole_number`,
         [...parameters, excludedRoundId],
       );
     },
