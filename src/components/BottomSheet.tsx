@@ -11,6 +11,7 @@ import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { AppText } from './AppText';
 import { Avatar } from './Avatar';
+import { Deferred } from './Deferred';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
@@ -44,32 +45,39 @@ export function BottomSheet({
   }, [isVisible, blockTouches]);
 
   return (
-    <Portal>
-      <Modal
-        visible={isVisible}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.wrapper}
-        contentContainerStyle={styles.sheet}
-      >
-        <View role="dialog" aria-label={title} style={{ maxHeight }}>
-          <Row style={styles.header}>
-            <Fill>
-              <AppText variant="titleLarge" role="heading">
-                {title}
-              </AppText>
-            </Fill>
-            <IconButton icon="close" label="Cancel" color="onSurfaceVariant" onPress={onDismiss} />
-          </Row>
-          <ScrollView
-            alwaysBounceVertical={false}
-            contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
-          >
-            {children}
-          </ScrollView>
-        </View>
-      </Modal>
-    </Portal>
+    <Deferred>
+      <Portal>
+        <Modal
+          visible={isVisible}
+          onDismiss={onDismiss}
+          overlayAccessibilityLabel="Dismiss"
+          style={styles.wrapper}
+          contentContainerStyle={styles.sheet}
+        >
+          <View role="dialog" aria-label={title} style={{ maxHeight }}>
+            <Row style={styles.header}>
+              <Fill>
+                <AppText variant="titleLarge" role="heading">
+                  {title}
+                </AppText>
+              </Fill>
+              <IconButton
+                icon="close"
+                label="Cancel"
+                color="onSurfaceVariant"
+                onPress={onDismiss}
+              />
+            </Row>
+            <ScrollView
+              alwaysBounceVertical={false}
+              contentContainerStyle={{ paddingBottom: insets.bottom + 12 }}
+            >
+              {children}
+            </ScrollView>
+          </View>
+        </Modal>
+      </Portal>
+    </Deferred>
   );
 }
 

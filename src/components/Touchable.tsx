@@ -1,34 +1,47 @@
 import type { ReactNode } from 'react';
-import type { AccessibilityProps, StyleProp, ViewStyle } from 'react-native';
-import { TouchableRipple } from 'react-native-paper';
+import {
+  type AccessibilityProps,
+  Platform,
+  Pressable,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
 
-import { useAppTheme } from '@/theme/useAppTheme';
+import { RIPPLE_COLOR } from '@/theme/colors';
+
+const HAS_RIPPLE = Platform.OS === 'android';
+const RIPPLE = { color: RIPPLE_COLOR, foreground: true };
 
 interface TouchableProps extends AccessibilityProps {
+  /** Called without the press event. */
   onPress: () => void;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
-/** The base of every control: a ripple on Android and a highlight on iOS, clipped to its shape. */
+/** The base of every control. A press shows a ripple on Android and dims the control on iOS. */
 export function Touchable({
   role = 'button',
   onPress,
-  children,
+  style,
   ...props
 }: TouchableProps): ReactNode {
-  const { colors } = useAppTheme();
   return (
-    <TouchableRipple
-      borderless
+    <Pressable
       role={role}
-      rippleColor={colors.pressed}
-      underlayColor={colors.pressed}
+      android_ripple={RIPPLE}
       onPress={() => onPress()}
+      style={
+        HAS_RIPPLE ? [style, styles.clipped] : ({ pressed }) => [style, pressed && styles.dimmed]
+      }
       {...props}
-    >
-      <>{children}</>
-    </TouchableRipple>
+    />
   );
 }
+
+const styles = StyleSheet.create({
+  clipped: { overflow: 'hidden' },
+  dimmed: { opacity: 0.62 },
+});

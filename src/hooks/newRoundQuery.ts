@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import type { Course, TeammateDetails } from '@/domain/types';
 import type { Repositories } from '@/services/database/repositories';
@@ -28,8 +28,8 @@ async function loadDefaults(repositories: Repositories): Promise<NewRoundDefault
 export function createNewRoundQuery(
   repositories: Repositories,
 ): UseQueryOptions<NewRoundDefaults | null> {
-  return queryOptions<NewRoundDefaults | null>({
+  return {
     queryKey: ['newRoundDefaults'],
     queryFn: () => loadDefaults(repositories),
-  });
+  };
 }

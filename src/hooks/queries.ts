@@ -1,5 +1,4 @@
 import {
-  queryOptions,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -15,6 +14,7 @@ import { formatGolferName } from '@/format/rounds';
 import type { HistoryRepository } from '@/services/database/historyRepository';
 import type { PlayerRepository } from '@/services/database/playerRepository';
 import type { RoundCursor, RoundFilter } from '@/services/database/roundReads';
+import type { RoundRepository } from '@/services/database/roundRepository';
 
 import { useServices } from './useServices';
 
@@ -23,7 +23,7 @@ import { useServices } from './useServices';
 const ROUND_PAGE_SIZE = 10;
 
 export function createPlayerQuery(player: PlayerRepository): UseQueryOptions<Player> {
-  return queryOptions<Player>({ queryKey: ['player'], queryFn: player.getPlayer });
+  return { queryKey: ['player'], queryFn: player.getPlayer };
 }
 
 export function usePlayer(): UseQueryResult<Player> {
@@ -40,22 +40,28 @@ export function useCourses(): UseQueryResult<Course[]> {
 }
 
 /** The data is null if `roundId` is null or names a deleted round. */
-export function useRound(roundId: string | null): UseQueryResult<Round | null> {
-  const { rounds } = useServices();
-  return useQuery({
+export function createRoundQuery(
+  rounds: RoundRepository,
+  roundId: string | null,
+): UseQueryOptions<Round | null> {
+  return {
     queryKey: ['round', roundId],
     queryFn: () => (roundId === null ? null : rounds.findRound(roundId)),
-  });
+  };
+}
+
+export function useRound(roundId: string | null): UseQueryResult<Round | null> {
+  return useQuery(createRoundQuery(useServices().rounds, roundId));
 }
 
 export function createBestRoundQuery(
   history: HistoryRepository,
   layout: CourseLayout,
 ): UseQueryOptions<BestRound | null> {
-  return queryOptions<BestRound | null>({
+  return {
     queryKey: ['bestRound', layout],
     queryFn: () => history.findBestRound(layout),
-  });
+  };
 }
 
 export function useBestRound(layout: CourseLayout): UseQueryResult<BestRound | null> {

@@ -33,7 +33,6 @@ export const LIGHT_COLORS = {
   inverseOnSurface: '#F4F6F0',
   inversePrimary: '#7FD69F',
   switchThumb: '#FFFFFF',
-  pressed: '#7F8F8447',
   backdrop: '#07140D99',
 };
 
@@ -68,6 +67,9 @@ export const DARK_COLORS: Colors = {
   inversePrimary: '#0B5132',
   backdrop: '#000000B3',
 };
+
+/** A translucent mid grey, which shows on both light and dark controls. */
+export const RIPPLE_COLOR = '#7F8F8459';
 
 /** Background and foreground pairs for buttons, badges and avatars. */
 export const TONES = {

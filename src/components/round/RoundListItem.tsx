@@ -7,7 +7,7 @@ import { STATUS_LABELS } from '@/format/labels';
 import { formatCompetitorName, formatHolesPlayed } from '@/format/rounds';
 import { formatList, joinDetails } from '@/format/text';
 import { useBestRound } from '@/hooks/queries';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useOpenRoundDetail } from '@/hooks/useOpenRoundDetail';
 import { STATUS_ICONS } from '@/theme/icons';
 
 import { AppText } from '../AppText';
@@ -19,7 +19,7 @@ import { listTotalStatistics } from './totalStatistics';
 
 /** A card that opens Round Detail. */
 export function RoundListItem({ overview }: { overview: RoundOverview }): ReactNode {
-  const navigation = useRootNavigation();
+  const openRoundDetail = useOpenRoundDetail();
   const { id, courseName, startedAt, status, layout, totals, winners } = overview;
   const bestRound = useBestRound(layout).data;
   const isBest = bestRound?.roundId === id && bestRound.runnerUpGross !== null;
@@ -39,11 +39,7 @@ export function RoundListItem({ overview }: { overview: RoundOverview }): ReactN
   );
 
   return (
-    <Card
-      aria-label={label}
-      onPress={() => navigation.navigate('RoundDetail', { roundId: id })}
-      style={styles.card}
-    >
+    <Card aria-label={label} onPress={() => openRoundDetail(id)} style={styles.card}>
       <View style={styles.summary}>
         <Fill style={styles.title}>
           <AppText variant="title" numberOfLines={2}>

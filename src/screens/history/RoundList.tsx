@@ -42,7 +42,7 @@ export function RoundList({
       testID="round-list"
       data={overviews}
       renderItem={renderRound}
-      initialNumToRender={5}
+      initialNumToRender={4}
       windowSize={7}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

@@ -1,4 +1,4 @@
-import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
+import type { UseQueryOptions } from '@tanstack/react-query';
 
 import { calculateRoundAverages, type RoundAverages } from '@/domain/insights/averages';
 import { createRoundOverview, type RoundOverview } from '@/domain/roundOverview';
@@ -26,5 +26,5 @@ async function loadHomeData({ courses, rounds }: Repositories): Promise<HomeData
 }
 
 export function createHomeQuery(repositories: Repositories): UseQueryOptions<HomeData> {
-  return queryOptions<HomeData>({ queryKey: ['home'], queryFn: () => loadHomeData(repositories) });
+  return { queryKey: ['home'], queryFn: () => loadHomeData(repositories) };
 }

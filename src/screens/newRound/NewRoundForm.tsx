@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { Deferred } from '@/components/Deferred';
 import { buildRatingDialog } from '@/components/RatingNotice';
 import { ConditionPickers } from '@/components/round/ConditionPickers';
 import { Screen } from '@/components/Screen';
@@ -118,12 +119,14 @@ export function NewRoundForm({ header, defaults, abandonedRoundId }: NewRoundFor
         choice={draft.comparison}
         onChange={(comparison) => updateDraft({ comparison })}
       />
-      <ConditionPickers
-        weather={draft.weather}
-        mood={draft.mood}
-        moodTitle="How do you feel?"
-        onChange={updateDraft}
-      />
+      <Deferred>
+        <ConditionPickers
+          weather={draft.weather}
+          mood={draft.mood}
+          moodTitle="How do you feel?"
+          onChange={updateDraft}
+        />
+      </Deferred>
     </Screen>
   );
 }

@@ -4,12 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
+import { Deferred } from '@/components/Deferred';
 import { Row } from '@/components/Layout';
 import { ScoreMark } from '@/components/round/ScoreMark';
 import { StrokeRow } from '@/components/round/StrokeRow';
 import { calculateHolePoints, getGolferScore, isLogged } from '@/domain/scoring';
 import type { RoundHole } from '@/domain/types';
 import { formatCount } from '@/format/text';
+
+const FIRST_PAINT_HOLE_COUNT = 2;
 
 function HoleCard({ hole }: { hole: RoundHole }): ReactNode {
   const score = getGolferScore(hole);
@@ -38,6 +41,7 @@ function HoleCard({ hole }: { hole: RoundHole }): ReactNode {
 }
 
 export function StrokesSegment({ holes }: { holes: readonly RoundHole[] }): ReactNode {
+  const cards = holes.map((hole) => <HoleCard key={hole.id} hole={hole} />);
   return (
     <>
       {!holes.some(isLogged) && (
@@ -45,9 +49,8 @@ export function StrokesSegment({ holes }: { holes: readonly RoundHole[] }): Reac
           No hole in this round was logged stroke by stroke.
         </AppText>
       )}
-      {holes.map((hole) => (
-        <HoleCard key={hole.id} hole={hole} />
-      ))}
+      {cards.slice(0, FIRST_PAINT_HOLE_COUNT)}
+      <Deferred>{cards.slice(FIRST_PAINT_HOLE_COUNT)}</Deferred>
     </>
   );
 }

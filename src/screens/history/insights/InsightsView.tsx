@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
+import { Deferred } from '@/components/Deferred';
 import { MessageView } from '@/components/MessageView';
 import { QueryFallback } from '@/components/QueryFallback';
 import { calculateInsights, INSIGHTS_ROUND_COUNT } from '@/domain/insights/insights';
@@ -57,15 +58,17 @@ export function InsightsView({ courseId }: { courseId: string | undefined }): Re
         <StrokeLossesCard losses={insights.strokeLosses} loggedHoleCount={loggedHoleCount} />
       )}
       <PointsChartCard rounds={insights.roundPoints} />
-      <ScoringCard insights={insights} />
-      {ballStriking && (
-        <BallStrikingCard ballStriking={ballStriking} loggedHoleCount={loggedHoleCount} />
-      )}
-      {clubAccuracies.length > 0 && <ClubsCard accuracies={clubAccuracies} />}
-      {weatherAverages.length + moodAverages.length > 0 && (
-        <ConditionsCard weatherAverages={weatherAverages} moodAverages={moodAverages} />
-      )}
-      {courseId !== undefined && holeAverages && <HoleAveragesCard averages={holeAverages} />}
+      <Deferred>
+        <ScoringCard insights={insights} />
+        {ballStriking && (
+          <BallStrikingCard ballStriking={ballStriking} loggedHoleCount={loggedHoleCount} />
+        )}
+        {clubAccuracies.length > 0 && <ClubsCard accuracies={clubAccuracies} />}
+        {weatherAverages.length + moodAverages.length > 0 && (
+          <ConditionsCard weatherAverages={weatherAverages} moodAverages={moodAverages} />
+        )}
+        {courseId !== undefined && holeAverages && <HoleAveragesCard averages={holeAverages} />}
+      </Deferred>
     </ScrollView>
   );
 }

@@ -9,7 +9,7 @@ import { Touchable } from '@/components/Touchable';
 import { HANDICAP_POINTS, type RoundPoints } from '@/domain/insights/scoringBreakdown';
 import { formatShortDate } from '@/format/dates';
 import { formatCount, joinDetails } from '@/format/text';
-import { useRootNavigation } from '@/hooks/useRootNavigation';
+import { useOpenRoundDetail } from '@/hooks/useOpenRoundDetail';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
 const CHART_HEIGHT = 112;
@@ -23,7 +23,7 @@ interface PointsBarProps {
 
 function PointsBar({ round, heightPerPoint }: PointsBarProps): ReactNode {
   const styles = useStyles();
-  const navigation = useRootNavigation();
+  const openRoundDetail = useOpenRoundDetail();
   const { id, startedAt, courseName, pointsPerEighteenHoles: points, isNineHoles } = round;
   const isToHandicap = points >= HANDICAP_POINTS;
   const height = points * heightPerPoint;
@@ -35,7 +35,7 @@ function PointsBar({ round, heightPerPoint }: PointsBarProps): ReactNode {
         formatShortDate(startedAt),
         courseName,
       )}
-      onPress={() => navigation.navigate('RoundDetail', { roundId: id })}
+      onPress={() => openRoundDetail(id)}
       style={styles.column}
     >
       <View style={[styles.bar, isToHandicap && styles.highlightedBar, { height }]} />
