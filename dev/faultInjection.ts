@@ -1,7 +1,7 @@
 import type { SqlDriver } from '@/services/database/driver';
 
 /** Runs before each statement. It can delay the statement, or reject to make it fail. */
-export type StatementInterceptor = (sql: string) => Promise<void> | void;
+type StatementInterceptor = (sql: string) => Promise<void> | void;
 
 export function interceptStatements(
   driver: SqlDriver,

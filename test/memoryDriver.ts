@@ -6,8 +6,6 @@ const openConnections: Database[] = [];
 
 afterAll(() => openConnections.forEach((connection) => connection.close()));
 
-export type MemoryDriver = ReturnType<typeof createMemoryDriver>;
-
 /** Real SQLite in memory, behind the app's driver interface. */
 export function createMemoryDriver() {
   const connection = new Database();

@@ -7,12 +7,14 @@ export const BROWSING_SCENARIOS: Record<string, Scenario> = {
       await app.selectTab(tabName);
       await saveScreenshot(`${tabName.toLowerCase()}-empty`);
     }
-    await app.openApp();
+    await app.openApp('single');
+    await app.selectTab('History');
+    await app.expectVisible('button', /Finished/);
     await app.setFault('read');
-    await app.selectTab('Courses');
+    await app.selectTab('Insights');
     await saveScreenshot('state-read-error');
     await app.setFault('stall');
-    await app.selectTab('Profile');
+    await app.selectOption('Heron Creek');
     await saveScreenshot('state-loading');
     await app.page.addInitScript(() => (window.niblickFault = 'open'));
     await app.openApp();

@@ -31,6 +31,7 @@ export const SCORING_SCENARIOS: Record<string, Scenario> = {
     await saveScreenshot('new-round-first');
     await app.pressButton('Add teammate');
     await app.fillField('Your index', '+2,45');
+    await app.page.getByText('one decimal at most').waitFor();
     await saveScreenshot('new-round-errors');
     await app.fillField('Teammate 1 name', 'Jo');
     await app.fillField('Your index', '2,4');

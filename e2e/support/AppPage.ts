@@ -73,7 +73,7 @@ export class AppPage {
     }
     await this.getByRole('textbox', 'Hole 1 stroke index').focus();
     const keys = holes.map(({ strokeIndex }) => (strokeIndex === 1 ? '1\n' : strokeIndex));
-    await this.page.keyboard.type(keys.join(''), { delay: 60 });
+    await this.page.keyboard.type(keys.join(''));
   }
 
   async swipeLeft(name: Name) {

@@ -1,9 +1,14 @@
+import { isLogged } from '@/domain/scoring';
 import { buildLimitCases, buildSeason } from '@dev/sampleData/dataSets';
 import { buildFinishedRound, createTestId, repeatValue } from '@test/builders';
 import { HERON_CREEK } from '@test/courses';
 
-const [nineHoles, , eighteenHoles, ...laterRounds] = buildSeason(createTestId).rounds;
-const unfinished = laterRounds.at(-1);
+const { rounds } = buildSeason(createTestId);
+const nineHoles = rounds.find((round) => round.holes.length === 9);
+const eighteenHoles = rounds.find(
+  (round) => round.teammates.length === 3 && round.holes.filter(isLogged).length === 18,
+);
+const unfinished = rounds.find((round) => round.status === 'paused');
 const [longNotes] = buildLimitCases(createTestId).rounds;
 if (!nineHoles || !eighteenHoles || !unfinished || !longNotes) {
   throw new Error('The sample data sets have too few rounds');

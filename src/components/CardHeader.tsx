@@ -26,5 +26,5 @@ export function CardHeader({ title, subtitle, children }: CardHeaderProps): Reac
 }
 
 const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: '58%' },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: '60%' },
 });

@@ -81,7 +81,7 @@ export function HeaderSummary({ title, subtitle, children }: HeaderSummaryProps)
 const styles = StyleSheet.create({
   tabHeader: { minHeight: 68, paddingHorizontal: GUTTER, paddingVertical: 10 },
   stackHeader: { minHeight: 52, paddingHorizontal: 6 },
-  formHeader: { paddingRight: GUTTER },
+  formHeader: { justifyContent: 'flex-end', paddingRight: GUTTER, paddingVertical: 4 },
   summary: { gap: 3, paddingHorizontal: 20, paddingBottom: 18 },
   formTitle: { flexGrow: 1 },
 });

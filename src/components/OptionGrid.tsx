@@ -36,17 +36,16 @@ export function OptionGrid<Value extends string>({
   const styles = useStyles();
   // Just under an even share, so that rounding cannot wrap the last column.
   const minWidth = `${99.9 / columnCount}%` as const;
+  const fullRowOptionCount = options.length - (options.length % columnCount);
   return (
     <Section title={title}>
       <View role="radiogroup" aria-label={title} style={styles.grid}>
-        {options.map((option) => {
+        {options.map((option, index) => {
+          const grows = index < fullRowOptionCount || index === options.length - 1;
           const isSelected = option === value;
           const color = isSelected ? 'onPrimary' : 'onSurface';
           return (
-            <View
-              key={option}
-              style={[styles.cell, { minWidth }, option === options.at(-1) && styles.lastCell]}
-            >
+            <View key={option} style={[styles.cell, { minWidth }, grows && styles.growingCell]}>
               <Touchable
                 role="radio"
                 aria-label={labels[option]}
@@ -70,7 +69,7 @@ export function OptionGrid<Value extends string>({
 const useStyles = createThemedStyles((colors) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
   cell: { padding: 3 },
-  lastCell: { flexGrow: 1 },
+  growingCell: { flexGrow: 1 },
   option: {
     flexGrow: 1,
     alignItems: 'center',

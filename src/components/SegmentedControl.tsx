@@ -88,5 +88,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.field - 3,
     backgroundColor: colors.primary,
   },
-  label: { fontSize: 15 },
+  label: { fontSize: 14.5 },
 }));

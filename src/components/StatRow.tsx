@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { View } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
 import { createThemedStyles } from '@/theme/useAppTheme';
@@ -22,13 +22,14 @@ interface StatRowProps {
   isLarge?: boolean;
   /** Shows every value in the muted colour. */
   isMuted?: boolean;
-  style?: StyleProp<ViewStyle>;
+  /** Limits the font scale, for a row in a fixed footer. */
+  isGridCell?: boolean;
 }
 
-export function StatRow({ statistics, isLarge, isMuted, style }: StatRowProps): ReactNode {
+export function StatRow({ statistics, isLarge, isMuted, isGridCell }: StatRowProps): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.row, style]}>
+    <View style={styles.row}>
       {statistics.map(({ label, value, color }, index) => (
         <View
           key={index}
@@ -40,11 +41,11 @@ export function StatRow({ statistics, isLarge, isMuted, style }: StatRowProps): 
           <AppText
             variant={isLarge ? 'total' : 'statistic'}
             color={isMuted ? 'onSurfaceVariant' : color}
-            isGridCell
+            isGridCell={isGridCell}
           >
             {value}
           </AppText>
-          <AppText variant="footnote" isGridCell>
+          <AppText variant="footnote" isGridCell={isGridCell}>
             {label}
           </AppText>
         </View>

@@ -7,6 +7,9 @@ import { createThemedStyles } from '@/theme/useAppTheme';
 
 import { FieldError } from './FieldError';
 
+/** Paper clips its floating label above this scale. */
+const MAX_FONT_SCALE = 1.3;
+
 interface TextFieldProps extends Pick<TextInputProps, 'autoFocus' | 'keyboardType'> {
   label: string;
   accessibilityLabel?: string;
@@ -42,6 +45,7 @@ export function TextField({
         left={prefix ? <TextInput.Affix text={prefix} /> : undefined}
         autoCapitalize="words"
         autoCorrect={false}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
         {...inputProps}
       />

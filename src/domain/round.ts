@@ -105,7 +105,7 @@ export function listUnscoredHoles(round: Round): RoundHole[] {
   return round.holes.filter((hole) => countHoleStrokes(hole) === null);
 }
 
-export interface FinishWarnings {
+interface FinishWarnings {
   holeNumbersWithoutPutt: number[];
   incompleteTeammates: { name: string; unscoredHoleNumbers: number[] }[];
 }

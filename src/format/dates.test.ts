@@ -11,7 +11,8 @@ it('dates a round started at 19:00 at UTC−6 by the local day', () => {
 
 it.each([
   ['2027-05-22T14:00:00.000Z', '22 May'],
-  ['2026-05-22T14:00:00.000Z', '22 May ’26'],
-])('shows the year of %s only if it is not the current one', (timestamp, expected) => {
+  ['2026-07-22T14:00:00.000Z', '22 Jul'],
+  ['2026-06-22T14:00:00.000Z', '22 Jun ’26'],
+])('shows the year of %s only if its month has come round again', (timestamp, expected) => {
   expect(formatShortDate(timestamp)).toBe(expected);
 });

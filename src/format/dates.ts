@@ -1,13 +1,14 @@
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
-import { isThisYear } from 'date-fns/isThisYear';
 
 import type { Timestamp } from '@/domain/types';
 
 // Every date is in the phone's time zone.
 
-/** Returns "22 May", with the year unless it is the current one. */
+/** Returns "22 May", with the year if it is 12 or more calendar months ago. */
 export function formatShortDate(timestamp: Timestamp): string {
-  return format(timestamp, isThisYear(timestamp) ? 'd MMM' : 'd MMM ’yy');
+  const isRecent = differenceInCalendarMonths(new Date(), timestamp) < 12;
+  return format(timestamp, isRecent ? 'd MMM' : 'd MMM ’yy');
 }
 
 /** Returns "22 May", for a label too narrow for a year. */
@@ -15,7 +16,7 @@ export function formatDayAndMonth(timestamp: Timestamp): string {
   return format(timestamp, 'd MMM');
 }
 
-/** Returns "Sat 22 May", with the year unless it is the current one. */
+/** Returns "Sat 22 May", with the year if it is 12 or more calendar months ago. */
 export function formatWeekdayDate(timestamp: Timestamp): string {
   return `${format(timestamp, 'EEE')} ${formatShortDate(timestamp)}`;
 }

@@ -15,7 +15,7 @@ const READ_FAILED_MESSAGE = 'Couldn’t read from your phone’s storage. Try ag
 
 interface RoundNavigation {
   /** Opens Hole Scoring to continue an active round or to edit a finished one. */
-  openScoring: (roundId: string) => void;
+  openScoring: (roundId: string, holeNumber?: number) => void;
   /** Opens New Round, after asking about an active round, and via Course Editor if needed. */
   openNewRound: () => void;
 }
@@ -24,13 +24,16 @@ export function useRoundNavigation(): RoundNavigation {
   const navigation = useRootNavigation();
   const services = useServices();
   const queryClient = useQueryClient();
-  const { openRound } = useRoundActions();
+  const { openRound, editRound } = useRoundActions();
   const showDialog = useDialog();
   const runAction = useExclusiveAction();
 
-  function openScoring(roundId: string): void {
+  function openScoring(roundId: string, holeNumber?: number): void {
     runAction(async () => {
       await openRound(roundId);
+      if (holeNumber !== undefined) {
+        editRound({ currentHole: holeNumber });
+      }
       services.refreshQueries();
       navigation.navigate('HoleScoring');
     }, READ_FAILED_MESSAGE);

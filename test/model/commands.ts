@@ -15,7 +15,7 @@ import { buildRound, buildStroke } from '../builders';
 import { ANSTRUTHER } from '../courses';
 import type { ReferenceModel } from './ReferenceModel';
 
-export interface CommandContext {
+interface CommandContext {
   actions: RoundActions;
   model: ReferenceModel;
   random: Random;

@@ -13,7 +13,7 @@ import { STATUS_ICONS } from '@/theme/icons';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
-import { Fill, Row } from '../Layout';
+import { Row } from '../Layout';
 import { describeStatistics, StatRow } from '../StatRow';
 import { listTotalStatistics } from './totalStatistics';
 
@@ -41,12 +41,12 @@ export function RoundListItem({ overview }: { overview: RoundOverview }): ReactN
   return (
     <Card aria-label={label} onPress={() => openRoundDetail(id)} style={styles.card}>
       <View style={styles.summary}>
-        <Fill style={styles.title}>
+        <View style={styles.title}>
           <AppText variant="title" numberOfLines={2}>
             {courseName}
           </AppText>
           <AppText variant="caption">{details}</AppText>
-        </Fill>
+        </View>
         <StatRow statistics={statistics} />
       </View>
       <Row wraps gap={6}>
@@ -64,6 +64,6 @@ export function RoundListItem({ overview }: { overview: RoundOverview }): ReactN
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: 14, paddingRight: 12 },
-  summary: { flexDirection: 'row', alignItems: 'flex-start', gap: 4 },
-  title: { gap: 1 },
+  summary: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-start', gap: 4 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: '42%', gap: 1 },
 });

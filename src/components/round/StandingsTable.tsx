@@ -150,5 +150,5 @@ const useStyles = createThemedStyles((colors) => ({
   rank: { width: 36 },
   name: { paddingLeft: 8 },
   score: { width: 36 },
-  toPar: { minWidth: 58 },
+  toPar: { minWidth: 62 },
 }));

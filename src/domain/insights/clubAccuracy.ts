@@ -1,7 +1,7 @@
 import { findMode } from '../collections';
 import { type Club, CLUBS, type Direction, type RoundHole } from '../types';
 
-export const MIN_STROKES_PER_CLUB = 10;
+const MIN_STROKES_PER_CLUB = 10;
 
 export interface ClubAccuracy {
   club: Club;

@@ -78,7 +78,7 @@ export function CourseDetailsCard({
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingTop: 14 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   column: { flex: 1 },
   // Aligns with the outline of the text field beside it, which starts below its floating label.
   holeCount: { minHeight: 52, marginTop: 6 },

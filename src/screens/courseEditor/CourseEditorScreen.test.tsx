@@ -21,6 +21,16 @@ it('shows the error of an empty field only once it has been left', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Enter the stroke index');
 });
 
+it('keeps a stroke index that is focused and left without typing', async () => {
+  await openEditor();
+  const field = screen.getByLabelText('Hole 1 stroke index');
+
+  fireEvent(field, 'focus');
+  fireEvent(field, 'blur');
+
+  expect(field).toHaveDisplayValue('9');
+});
+
 it('keeps the back nine through a switch to 9 holes and back', async () => {
   await openEditor(HERON_CREEK);
 

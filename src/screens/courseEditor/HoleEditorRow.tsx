@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -30,10 +30,14 @@ export function HoleEditorRow({
 }: HoleEditorRowProps): ReactNode {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  // A focused field shows its value as a placeholder until a digit replaces it. On Android,
+  // `selectTextOnFocus` can select the first digit typed, which turns "17" into "7".
+  const [isReplacing, setIsReplacing] = useState(false);
   const { visibleError, handleChange, handleBlur } = useFieldError({
     value: hole.strokeIndex,
     error,
     onChange: (strokeIndex) => {
+      setIsReplacing(false);
       onChange(hole.number, { strokeIndex });
       if (isStrokeIndexComplete(strokeIndex)) {
         onComplete(hole.number);
@@ -59,13 +63,18 @@ export function HoleEditorRow({
           ref={(input) => registerInput(hole.number, input)}
           aria-label={`Hole ${hole.number} stroke index`}
           keyboardType="number-pad"
-          selectTextOnFocus
           submitBehavior="submit"
           selectionColor={colors.progress}
           maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-          value={hole.strokeIndex}
+          value={isReplacing ? '' : hole.strokeIndex}
+          placeholder={hole.strokeIndex}
+          placeholderTextColor={colors.onSurfaceVariant}
           onChangeText={handleChange}
-          onBlur={handleBlur}
+          onFocus={() => setIsReplacing(true)}
+          onBlur={() => {
+            setIsReplacing(false);
+            handleBlur();
+          }}
           onSubmitEditing={() => onComplete(hole.number)}
           style={[styles.input, visibleError !== undefined && styles.invalidInput]}
         />

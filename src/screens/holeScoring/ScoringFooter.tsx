@@ -34,6 +34,7 @@ export function ScoringFooter({
     <>
       <UnsavedBanner />
       <StatRow
+        isGridCell
         statistics={listRunningStatistics(round, comparisonRound)}
         isMuted={isCurrentHoleInPlay(round)}
       />

@@ -12,11 +12,11 @@ export function describePickUps(holes: readonly RoundHole[]): string {
     const holeNumbers = holes
       .filter((hole) => calculatePickUpStrokes(hole) === count)
       .map((hole) => hole.number);
-    return `${count} on ${formatHoleNumbers(holeNumbers)}`;
+    return `• ${count} strokes on ${formatHoleNumbers(holeNumbers)}`;
   });
   return (
     `You have no score on ${formatHoleNumbers(holes.map((hole) => hole.number))}.\n\n` +
-    `A hole you picked up counts as net double bogey and earns 0 points: ${entries.join('; ')}.`
+    `A hole you picked up counts as net double bogey and earns 0 points:\n${entries.join('\n')}`
   );
 }
 

@@ -37,7 +37,7 @@ export function ProfileSummary({ player }: { player: Player }): ReactNode {
         size={60}
       />
       <View style={styles.name}>
-        <AppText variant="titleLarge" color="onHeader">
+        <AppText variant="titleLarge" color="onHeader" numberOfLines={1}>
           {formatGolferName(player.name)}
         </AppText>
         <AppText variant="caption" color="onHeaderMuted">

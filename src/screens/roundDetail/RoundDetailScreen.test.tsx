@@ -5,6 +5,7 @@ import { getByRole, pressButton, pressSystemBack, selectTab } from '@test/intera
 import { renderApp } from '@test/renderApp';
 
 const finishedRound = buildFinishedRound({
+  currentHole: 18,
   scores: [7, [{ ...DRIVE, note: 'Caught it heavy' }, PUTT]],
 });
 const activeRound = buildRound({

@@ -74,7 +74,7 @@ export function RoundDetailScreen({
               icon="pencil-outline"
               color="onHeader"
               label="Edit"
-              onPress={() => openScoring(round.id)}
+              onPress={() => openScoring(round.id, 1)}
             />
           )}
           <IconButton

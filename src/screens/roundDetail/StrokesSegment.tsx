@@ -22,7 +22,7 @@ function HoleCard({ hole }: { hole: RoundHole }): ReactNode {
       <Row style={styles.header}>
         <View style={styles.title}>
           <AppText variant="title" role="heading">{`Hole ${hole.number}`}</AppText>
-          <AppText variant="caption">{`Par ${hole.par} · Stroke index ${hole.strokeIndex}`}</AppText>
+          <AppText variant="caption">{`Par ${hole.par} · Index ${hole.strokeIndex}`}</AppText>
         </View>
         {points === null ? (
           <Badge tone="neutral" label="Not scored" />

@@ -53,14 +53,14 @@ header {
 .standings tr > :first-child { width: 28px; text-align: left; }
 .standings tr > :nth-child(2) { width: 68%; text-align: left; }
 
-.holes { display: grid; grid-template-columns: 1fr 1fr; gap: 30px; padding-top: 10px; }
+.holes { display: grid; grid-template-columns: 1fr 1fr; gap: 30px; padding-bottom: 12px; }
+section:last-child .holes { padding-bottom: 0; }
 .holes h3 {
   display: flex; justify-content: space-between; margin: 0 0 3px; padding-bottom: 3px;
-  border-bottom: 1px solid; font-size: 12px;
+  border-bottom: 1px solid; font-size: 12px; break-after: avoid;
 }
 .holes h3 span { font-weight: normal; }
 .stroke { display: grid; grid-template-columns: 20px 94px 1fr; padding: 1px 0; break-inside: avoid; }
 .stroke .note { grid-column: 2 / 4; font-style: italic; }
-.breakable { break-inside: auto; }
-.holes h3 { break-after: avoid; }
+.breakable, .breakable .stroke { break-inside: auto; }
 `;

@@ -42,7 +42,7 @@ export function ConditionsCard({
     <Card>
       <CardHeader
         title="Weather and mood"
-        subtitle={`Points per 18 holes, for each with ${MIN_ROUNDS_PER_CONDITION} or more rounds`}
+        subtitle={`Points per 18 holes, from ${MIN_ROUNDS_PER_CONDITION} or more rounds each`}
       />
       {weatherAverages.map((average) =>
         renderRow(WEATHER_LABELS[average.value], WEATHER_ICONS[average.value], average),

@@ -91,6 +91,6 @@ export function HoleAveragesCard({
 
 const styles = StyleSheet.create({
   card: { gap: 9 },
-  column: { width: 42 },
+  column: { width: 46 },
   marker: { width: 20, alignItems: 'flex-end' },
 });
