@@ -21,6 +21,9 @@ const DATA_SET_BUILDERS = new Map<string, () => DataSet>([
   ['limits', () => buildLimitCases(createUuid)],
 ]);
 
+/** The others are rebuilt in memory, because expo-sqlite keeps at most six files in a browser. */
+const PERSISTENT_SEEDS = ['sample', 'medium', 'large'];
+
 /** The player's name is written last, so its presence marks a complete data set. */
 async function storeDataSet(
   repositories: Repositories,
@@ -44,7 +47,9 @@ export async function openSeededDriver(seedName: string): Promise<SqlDriver> {
       `Unknown seed "${seedName}"; expected one of ${[...DATA_SET_BUILDERS.keys()].join(', ')}`,
     );
   }
-  const driver = await openExpoDriver(`seed-${seedName}.db`);
+  const driver = await openExpoDriver(
+    PERSISTENT_SEEDS.includes(seedName) ? `seed-${seedName}.db` : ':memory:',
+  );
   const repositories = await openRepositories(driver, createUuid);
   if ((await repositories.player.getPlayer()).name === '') {
     // A reload may have interrupted an earlier attempt.

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { WOBURN, WOBURN_SCORES } from '@test/courses';
+import { HERON_CREEK, WOBURN, WOBURN_SCORES } from '@test/courses';
 
 import { AppPage } from '../support/AppPage';
 import { test } from '../support/fixtures';
@@ -56,15 +56,18 @@ test('a round paused on hole 7 is intact after a browser restart', async ({
       { ...launchOptions, baseURL, viewport },
     );
     const app = new AppPage(await context.newPage());
-    await app.openApp('unplayed');
+    await app.openApp();
     return app;
   }
 
   let app = await launchBrowser();
   await app.pressButton('New round');
+  await app.fillCourse(HERON_CREEK);
+  await app.pressButton('Save course');
+  await app.fillField('Your index', '18');
   await app.pressButton('Start round');
   for (const strokeCount of [5, 6, 3, 6, 4, 2]) {
-    await app.pressButton(`Score ${strokeCount} for Sam`);
+    await app.pressButton(`Score ${strokeCount} for You`);
     await app.pressButton('Next hole');
   }
   await app.pressButton('Add stroke');

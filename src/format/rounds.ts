@@ -1,4 +1,4 @@
-import { sumPar } from '@/domain/course';
+import { type RatingCorrection, sumPar } from '@/domain/course';
 import type { Competitor, Standing } from '@/domain/leaderboard';
 import type { ScoreTotals } from '@/domain/scoring';
 import type { StrokeStatistics } from '@/domain/strokeStatistics';
@@ -18,6 +18,18 @@ export function formatTeeName(teeName: string): string {
 /** Returns "Yellow tees · 18 holes · Par 72". */
 export function describeCourse({ teeName, holes }: CourseDetails): string {
   return joinDetails(formatTeeName(teeName), `${holes.length} holes`, `Par ${sumPar(holes)}`);
+}
+
+export function describeRatingCorrection({
+  enteredRating,
+  suggestedRating,
+  holeCount,
+}: RatingCorrection): string {
+  const otherLength = holeCount === 9 ? 'an 18-hole' : 'a 9-hole';
+  return (
+    `${enteredRating.toFixed(1)} looks like ${otherLength} rating, which gives a wrong handicap. ` +
+    `For ${holeCount} holes it would be ${suggestedRating.toFixed(1)}.`
+  );
 }
 
 export function formatGolferName(name: string): string {

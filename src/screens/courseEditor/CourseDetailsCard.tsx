@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/Card';
-import { RatingNotice } from '@/components/RatingNotice';
+import { RatingFields } from '@/components/RatingFields';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { TextField } from '@/components/TextField';
 import { HOLE_COUNTS, type RatingCorrection } from '@/domain/course';
@@ -48,30 +48,13 @@ export function CourseDetailsCard({
           style={[styles.column, styles.holeCount]}
         />
       </View>
-      <View style={styles.row}>
-        <TextField
-          label="Course rating"
-          keyboardType="decimal-pad"
-          value={draft.courseRating}
-          error={errors.courseRating}
-          onChange={(courseRating) => updateDraft({ courseRating })}
-          style={styles.column}
-        />
-        <TextField
-          label="Slope rating"
-          keyboardType="number-pad"
-          value={draft.slopeRating}
-          error={errors.slopeRating}
-          onChange={(slopeRating) => updateDraft({ slopeRating })}
-          style={styles.column}
-        />
-      </View>
-      {ratingCorrection && (
-        <RatingNotice
-          correction={ratingCorrection}
-          onCorrect={(courseRating) => updateDraft({ courseRating })}
-        />
-      )}
+      <RatingFields
+        labels={{ courseRating: 'Course rating', slopeRating: 'Slope rating' }}
+        values={draft}
+        errors={errors}
+        correction={ratingCorrection}
+        onChange={updateDraft}
+      />
     </Card>
   );
 }

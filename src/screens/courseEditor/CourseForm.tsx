@@ -2,15 +2,13 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Layout';
-import { buildRatingDialog } from '@/components/RatingNotice';
 import { Screen } from '@/components/Screen';
-import { suggestRatingCorrection } from '@/domain/course';
 import { createCourseDraft, getHolesInPlay, validateCourseDraft } from '@/domain/courseDraft';
 import type { Course } from '@/domain/types';
 import { useCourseRemoval } from '@/hooks/useCourseRemoval';
-import { useDialog } from '@/hooks/useDialog';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
+import { useRatingConfirmation } from '@/hooks/useRatingConfirmation';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 import type { NewRoundParams } from '@/navigation/routes';
@@ -29,7 +27,6 @@ interface CourseFormProps {
 export function CourseForm({ header, storedCourse, newRoundParams }: CourseFormProps): ReactNode {
   const navigation = useRootNavigation();
   const { courses, createId, refreshQueries } = useServices();
-  const showDialog = useDialog();
   const runAction = useExclusiveAction();
   const [courseId] = useState(() => storedCourse?.id ?? createId());
   const { draft, isDirty, updateDraft } = useDraft(() => createCourseDraft(storedCourse));
@@ -44,7 +41,10 @@ export function CourseForm({ header, storedCourse, newRoundParams }: CourseFormP
     navigation.goBack();
   });
   const validation = validateCourseDraft(draft);
-  const ratingCorrection = suggestRatingCorrection(draft.courseRating, getHolesInPlay(draft));
+  const { ratingCorrection, confirmRating } = useRatingConfirmation(
+    draft.courseRating,
+    getHolesInPlay(draft),
+  );
 
   function saveWithRating(courseRating: string): void {
     updateDraft({ courseRating });
@@ -64,19 +64,17 @@ export function CourseForm({ header, storedCourse, newRoundParams }: CourseFormP
     });
   }
 
-  function submitForm(): void {
-    if (ratingCorrection) {
-      showDialog(buildRatingDialog(ratingCorrection, saveWithRating));
-    } else {
-      saveWithRating(draft.courseRating);
-    }
-  }
-
   return (
     <Screen
       layout="form"
       header={header}
-      footer={<CourseFormFooter draft={draft} validation={validation} onSave={submitForm} />}
+      footer={
+        <CourseFormFooter
+          draft={draft}
+          validation={validation}
+          onSave={() => confirmRating(saveWithRating)}
+        />
+      }
     >
       <CourseDetailsCard
         draft={draft}

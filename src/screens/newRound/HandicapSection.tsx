@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
 import { HandicapIndexField, PlusHandicapSwitch } from '@/components/HandicapFields';
-import { RatingNotice } from '@/components/RatingNotice';
+import { RatingFields } from '@/components/RatingFields';
 import { Section } from '@/components/Section';
-import { TextField } from '@/components/TextField';
 import type { RatingCorrection } from '@/domain/course';
 import type { RoundDraft, RoundValidation } from '@/domain/roundDraft';
 import type { DraftUpdater } from '@/stores/useDraft';
@@ -26,7 +25,13 @@ export function HandicapSection({
   return (
     <Section title="Handicap">
       <Card style={styles.card}>
-        <View style={styles.row}>
+        <RatingFields
+          labels={{ courseRating: 'Rating', slopeRating: 'Slope' }}
+          values={draft}
+          errors={errors}
+          correction={ratingCorrection}
+          onChange={updateDraft}
+        >
           <HandicapIndexField
             label="Your index"
             draft={draft.handicap}
@@ -34,29 +39,7 @@ export function HandicapSection({
             onChange={(handicap) => updateDraft({ handicap })}
             style={styles.indexColumn}
           />
-          <TextField
-            label="Rating"
-            keyboardType="decimal-pad"
-            value={draft.courseRating}
-            error={errors.courseRating}
-            onChange={(courseRating) => updateDraft({ courseRating })}
-            style={styles.column}
-          />
-          <TextField
-            label="Slope"
-            keyboardType="number-pad"
-            value={draft.slopeRating}
-            error={errors.slopeRating}
-            onChange={(slopeRating) => updateDraft({ slopeRating })}
-            style={styles.column}
-          />
-        </View>
-        {ratingCorrection && (
-          <RatingNotice
-            correction={ratingCorrection}
-            onCorrect={(courseRating) => updateDraft({ courseRating })}
-          />
-        )}
+        </RatingFields>
         <PlusHandicapSwitch
           draft={draft.handicap}
           onChange={(handicap) => updateDraft({ handicap })}
@@ -68,7 +51,5 @@ export function HandicapSection({
 
 const styles = StyleSheet.create({
   card: { gap: 6, paddingTop: 14, paddingBottom: 8 },
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
   indexColumn: { flex: 1.35 },
-  column: { flex: 1 },
 });

@@ -2,11 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Deferred } from '@/components/Deferred';
-import { buildRatingDialog } from '@/components/RatingNotice';
 import { ConditionPickers } from '@/components/round/ConditionPickers';
 import { Screen } from '@/components/Screen';
 import { getCourseLayout } from '@/domain/comparison';
-import { suggestRatingCorrection } from '@/domain/course';
 import { calculateHandicapOnCourse, createRound } from '@/domain/round';
 import {
   createCourseFields,
@@ -16,10 +14,10 @@ import {
 } from '@/domain/roundDraft';
 import type { NewRoundDefaults } from '@/hooks/newRoundQuery';
 import { createBestRoundQuery } from '@/hooks/queries';
-import { useDialog } from '@/hooks/useDialog';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useRoundActions } from '@/hooks/useOpenRound';
+import { useRatingConfirmation } from '@/hooks/useRatingConfirmation';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
 import { useServices } from '@/hooks/useServices';
 import type { NewRoundParams } from '@/navigation/routes';
@@ -41,7 +39,6 @@ export function NewRoundForm({ header, defaults, abandonedRoundId }: NewRoundFor
   const { history, createId, refreshQueries } = useServices();
   const queryClient = useQueryClient();
   const { startRound } = useRoundActions();
-  const showDialog = useDialog();
   const runAction = useExclusiveAction();
   const { draft, isDirty, updateDraft } = useDraft(() =>
     createRoundDraft(defaults.defaultCourse, defaults.handicapIndex),
@@ -49,7 +46,10 @@ export function NewRoundForm({ header, defaults, abandonedRoundId }: NewRoundFor
   const disableGuard = useDiscardGuard(isDirty, 'This round has not been started.');
   const { handicapIndex, ratings, errors } = validateRoundDraft(draft);
   const layout = getCourseLayout(draft.course);
-  const ratingCorrection = suggestRatingCorrection(draft.courseRating, draft.course.holes);
+  const { ratingCorrection, confirmRating } = useRatingConfirmation(
+    draft.courseRating,
+    draft.course.holes,
+  );
 
   function getPlayingHandicap(index: number | null): number | null {
     return index === null || ratings === null
@@ -77,14 +77,6 @@ export function NewRoundForm({ header, defaults, abandonedRoundId }: NewRoundFor
     });
   }
 
-  function submitForm(): void {
-    if (ratingCorrection) {
-      showDialog(buildRatingDialog(ratingCorrection, startWithRating));
-    } else {
-      startWithRating(draft.courseRating);
-    }
-  }
-
   return (
     <Screen
       layout="form"
@@ -93,7 +85,7 @@ export function NewRoundForm({ header, defaults, abandonedRoundId }: NewRoundFor
         <NewRoundFooter
           playingHandicap={getPlayingHandicap(handicapIndex)}
           errors={errors}
-          onStart={submitForm}
+          onStart={() => confirmRating(startWithRating)}
         />
       }
     >
