@@ -6,6 +6,7 @@ import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { RoundListItem } from '@/components/round/RoundListItem';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
+import { createNewRoundQuery } from '@/hooks/newRoundQuery';
 import { useCourses, useRoundPages } from '@/hooks/queries';
 import { useServices } from '@/hooks/useServices';
 
@@ -16,10 +17,11 @@ import { HomeBanner } from './HomeBanner';
 import { createHomeQuery } from './homeQuery';
 import { NextStepCard } from './NextStepCard';
 
-/** Loads the first page of Courses and History once Home is shown, so that they open with content. */
+/** Loads Courses, History and New Round once Home is shown, so that they open with content. */
 function TabDataPreloader(): ReactNode {
   useCourses();
   useRoundPages({});
+  useQuery(createNewRoundQuery(useServices()));
   return null;
 }
 

@@ -2,7 +2,14 @@ import { screen } from '@testing-library/react-native';
 
 import { buildFinishedRound, buildRound } from '@test/builders';
 import { ANSTRUTHER, HERON_CREEK, WOBURN } from '@test/courses';
-import { fillField, getByRole, listLabels, pressButton, selectOption } from '@test/interactions';
+import {
+  fillField,
+  getByRole,
+  listLabels,
+  pressButton,
+  selectOption,
+  selectTab,
+} from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import type { StoredData } from '@test/testDatabase';
 
@@ -86,6 +93,17 @@ it('asks about an 18-hole rating on 9 holes before starting', async () => {
   await pressButton('Use 31.7');
 
   expect((await rounds.findActiveRound())?.playingHandicap).toBe(9);
+});
+
+it('starts from an index that was just changed in Profile', async () => {
+  await renderApp();
+  await selectTab('Profile');
+  await fillField('Handicap index', '9,5');
+  await pressButton('Save');
+
+  await pressButton('New round');
+
+  expect(screen.getByLabelText('Your index')).toHaveDisplayValue('9.5');
 });
 
 it('hides an archived course', async () => {
