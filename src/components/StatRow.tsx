@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorToken } from '@/theme/colors';
@@ -17,38 +17,55 @@ export function describeStatistics(statistics: readonly Statistic[]): string {
   return statistics.map(({ label, value }) => `${label} ${value}`).join(', ');
 }
 
-interface StatRowProps {
-  statistics: readonly Statistic[];
+interface SizeProps {
   isLarge?: boolean;
-  /** Shows every value in the muted colour. */
-  isMuted?: boolean;
   /** Limits the font scale, for a row in a fixed footer. */
   isGridCell?: boolean;
 }
 
-export function StatRow({ statistics, isLarge, isMuted, isGridCell }: StatRowProps): ReactNode {
+const StatCell = memo(function StatCell({
+  label,
+  value,
+  color,
+  isLarge,
+  isGridCell,
+}: Statistic & SizeProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${value}`}
+      style={[styles.cell, isLarge && styles.largeCell]}
+    >
+      <AppText variant={isLarge ? 'total' : 'statistic'} color={color} isGridCell={isGridCell}>
+        {value}
+      </AppText>
+      <AppText variant="footnote" isGridCell={isGridCell}>
+        {label}
+      </AppText>
+    </View>
+  );
+});
+
+interface StatRowProps extends SizeProps {
+  statistics: readonly Statistic[];
+  /** Shows every value in the muted colour. */
+  isMuted?: boolean;
+}
+
+export function StatRow({ statistics, isMuted, ...sizeProps }: StatRowProps): ReactNode {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {statistics.map(({ label, value, color }, index) => (
-        <View
+        <StatCell
           key={index}
-          accessible
-          role="group"
-          aria-label={`${label}: ${value}`}
-          style={[styles.cell, isLarge && styles.largeCell]}
-        >
-          <AppText
-            variant={isLarge ? 'total' : 'statistic'}
-            color={isMuted ? 'onSurfaceVariant' : color}
-            isGridCell={isGridCell}
-          >
-            {value}
-          </AppText>
-          <AppText variant="footnote" isGridCell={isGridCell}>
-            {label}
-          </AppText>
-        </View>
+          label={label}
+          value={value}
+          color={isMuted ? 'onSurfaceVariant' : color}
+          {...sizeProps}
+        />
       ))}
     </View>
   );

@@ -6,7 +6,7 @@ import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { Fill, Row } from '@/components/Layout';
 import { InlineQueryFallback } from '@/components/QueryFallback';
-import { getRoundLayout } from '@/domain/comparison';
+import type { CourseLayout } from '@/domain/comparison';
 import { getHole } from '@/domain/round';
 import { countHoleStrokes } from '@/domain/scoring';
 import type { Round } from '@/domain/types';
@@ -17,20 +17,26 @@ import { GUTTER } from '@/theme/metrics';
 import { FONT_FAMILIES } from '@/theme/typography';
 import { createThemedStyles } from '@/theme/useAppTheme';
 
-interface ComparisonStripProps {
-  round: Round;
+interface ComparisonStripProps extends CourseLayout {
+  roundId: string;
+  currentHole: number;
   comparisonRound: Round | null;
 }
 
 /** The current hole in earlier rounds. It is hidden if there is none. */
-export function ComparisonStrip({ round, comparisonRound }: ComparisonStripProps): ReactNode {
+export function ComparisonStrip({
+  roundId,
+  currentHole,
+  comparisonRound,
+  ...layout
+}: ComparisonStripProps): ReactNode {
   const styles = useStyles();
   const { history } = useServices();
   const query = useQuery({
-    queryKey: ['holeRecords', round.id],
-    queryFn: () => history.listHoleRecords(getRoundLayout(round), round.id),
+    queryKey: ['holeRecords', roundId],
+    queryFn: () => history.listHoleRecords(layout, roundId),
   });
-  const record = query.data?.find(({ holeNumber }) => holeNumber === round.currentHole);
+  const record = query.data?.find(({ holeNumber }) => holeNumber === currentHole);
 
   if (query.isError) {
     return <InlineQueryFallback query={query} />;
@@ -47,7 +53,7 @@ export function ComparisonStrip({ round, comparisonRound }: ComparisonStripProps
             <AppText variant="bodySmall" color="comparison">
               {`On ${formatShortDate(comparisonRound.startedAt)} you took `}
               <Text style={styles.value}>
-                {formatScore(countHoleStrokes(getHole(comparisonRound, round.currentHole)))}
+                {formatScore(countHoleStrokes(getHole(comparisonRound, currentHole)))}
               </Text>
             </AppText>
           ) : (

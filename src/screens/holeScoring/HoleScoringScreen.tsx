@@ -70,7 +70,13 @@ export function HoleScoringScreen(): ReactNode {
           onPadScore={revealTeammatePad}
         />
       )}
-      <ComparisonStrip round={round} comparisonRound={comparisonRound} />
+      <ComparisonStrip
+        roundId={round.id}
+        courseId={round.courseId}
+        holeCount={round.holes.length}
+        currentHole={round.currentHole}
+        comparisonRound={comparisonRound}
+      />
       {/* Keeps the content height when the last pad closes, so that no row moves. */}
       {isGolferScored && !padTeammate && <View style={{ height: SCORE_PAD_HEIGHT }} />}
     </Screen>

@@ -5,7 +5,7 @@ import {
   setQuickStrokes,
   upsertStroke,
 } from '@/domain/holeEdits';
-import { countHoleStrokes, isLogged } from '@/domain/scoring';
+import { countHoleStrokes } from '@/domain/scoring';
 import { DEFAULT_PUTT } from '@/domain/strokeSuggestion';
 import type { RoundHole } from '@/domain/types';
 import { useDialog } from '@/hooks/useDialog';
@@ -29,6 +29,8 @@ export function useGolferActions(hole: RoundHole): GolferActions {
   const { createId } = useServices();
   const applyEdit = useHoleEditor(hole.number);
   const showDialog = useDialog();
+  const { strokes, quickStrokes } = hole;
+  const isAtStrokeLimit = countHoleStrokes(hole) === MAX_HOLE_STROKES;
 
   function openStrokeDetail(strokeId?: string): void {
     // An Undo pressed in Stroke Detail would shift the index of the stroke being edited.
@@ -37,14 +39,14 @@ export function useGolferActions(hole: RoundHole): GolferActions {
   }
 
   function addStroke(): void {
-    if (hole.quickStrokes !== null) {
+    if (quickStrokes !== null) {
       showDialog({
         icon: 'format-list-numbered',
         title: 'Log this hole stroke by stroke?',
-        message: `The strokes you log replace your count of ${hole.quickStrokes}, starting from the tee.`,
+        message: `The strokes you log replace your count of ${quickStrokes}, starting from the tee.`,
         actions: [{ label: 'Log strokes', onPress: openStrokeDetail }],
       });
-    } else if (countHoleStrokes(hole) === MAX_HOLE_STROKES) {
+    } else if (isAtStrokeLimit) {
       showToast(VIOLATION_MESSAGES.strokeLimit);
     } else {
       openStrokeDetail();
@@ -52,8 +54,8 @@ export function useGolferActions(hole: RoundHole): GolferActions {
   }
 
   function removeLastStroke(): void {
-    const index = hole.strokes.length - 1;
-    const stroke = hole.strokes[index];
+    const index = strokes.length - 1;
+    const stroke = strokes[index];
     if (stroke && applyEdit((current) => removeStroke(current, stroke.id))) {
       showToast(`Stroke ${index + 1} removed`, {
         label: 'Undo',
@@ -62,14 +64,26 @@ export function useGolferActions(hole: RoundHole): GolferActions {
     }
   }
 
-  function adjustCount(delta: number): void {
-    applyEdit((current) => adjustQuickStrokes(current, delta));
+  function incrementCount(): void {
+    if (strokes.length > 0) {
+      addStroke();
+    } else {
+      applyEdit((current) => adjustQuickStrokes(current, 1));
+    }
+  }
+
+  function decrementCount(): void {
+    if (strokes.length > 0) {
+      removeLastStroke();
+    } else {
+      applyEdit((current) => adjustQuickStrokes(current, -1));
+    }
   }
 
   return {
     setCount: (strokeCount) => applyEdit((current) => setQuickStrokes(current, strokeCount)),
-    incrementCount: isLogged(hole) ? addStroke : () => adjustCount(1),
-    decrementCount: isLogged(hole) ? removeLastStroke : () => adjustCount(-1),
+    incrementCount,
+    decrementCount,
     addStroke,
     addPutt: () =>
       applyEdit((current) => upsertStroke(current, { ...DEFAULT_PUTT, id: createId() })),
