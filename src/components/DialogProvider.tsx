@@ -45,22 +45,18 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
         contentContainerStyle={styles.dialog}
       >
         {dialog && (
-          <ScrollView
-            role="alertdialog"
-            aria-label={dialog.title}
-            alwaysBounceVertical={false}
-            style={{ maxHeight }}
-            contentContainerStyle={styles.content}
-          >
-            <Avatar
-              icon={dialog.icon}
-              size={48}
-              tone={dialog.actions[0]?.tone === 'destructive' ? 'error' : 'tonal'}
-            />
-            <AppText variant="titleLarge" role="heading">
-              {dialog.title}
-            </AppText>
-            <AppText color="onSurfaceVariant">{dialog.message}</AppText>
+          <View role="alertdialog" aria-label={dialog.title} style={{ maxHeight }}>
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+              <Avatar
+                icon={dialog.icon}
+                size={48}
+                tone={dialog.actions[0]?.tone === 'destructive' ? 'error' : 'tonal'}
+              />
+              <AppText variant="titleLarge" role="heading">
+                {dialog.title}
+              </AppText>
+              <AppText color="onSurfaceVariant">{dialog.message}</AppText>
+            </ScrollView>
             <View style={styles.actions}>
               {dialog.actions.map(({ label, tone, onPress }) => (
                 <Button
@@ -75,7 +71,7 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
               ))}
               <Button label={dialog.cancelLabel ?? 'Cancel'} tone="plain" onPress={hideDialog} />
             </View>
-          </ScrollView>
+          </View>
         )}
       </Modal>
     </ShowDialogContext>
@@ -84,6 +80,6 @@ export function DialogProvider({ children }: { children: ReactNode }): ReactNode
 
 const useStyles = createThemedStyles((colors) => ({
   dialog: { marginHorizontal: 24, borderRadius: RADIUS.sheet, backgroundColor: colors.surface },
-  content: { gap: 8, padding: 24, paddingBottom: 12 },
-  actions: { gap: 8, marginTop: 10 },
+  content: { gap: 8, padding: 24, paddingBottom: 8 },
+  actions: { gap: 8, paddingHorizontal: 24, paddingVertical: 12 },
 }));

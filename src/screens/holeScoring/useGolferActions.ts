@@ -8,6 +8,7 @@ import {
 import { countHoleStrokes } from '@/domain/scoring';
 import { DEFAULT_PUTT } from '@/domain/strokeSuggestion';
 import type { RoundHole } from '@/domain/types';
+import { useBlockTouches } from '@/hooks/useBlockTouches';
 import { useDialog } from '@/hooks/useDialog';
 import { useHoleEditor, VIOLATION_MESSAGES } from '@/hooks/useOpenRound';
 import { useRootNavigation } from '@/hooks/useRootNavigation';
@@ -28,6 +29,7 @@ export function useGolferActions(hole: RoundHole): GolferActions {
   const navigation = useRootNavigation();
   const { createId } = useServices();
   const applyEdit = useHoleEditor(hole.number);
+  const blockTouches = useBlockTouches();
   const showDialog = useDialog();
   const { strokes, quickStrokes } = hole;
   const isAtStrokeLimit = countHoleStrokes(hole) === MAX_HOLE_STROKES;
@@ -51,6 +53,11 @@ export function useGolferActions(hole: RoundHole): GolferActions {
     } else {
       openStrokeDetail();
     }
+  }
+
+  function addPutt(): void {
+    blockTouches();
+    applyEdit((current) => upsertStroke(current, { ...DEFAULT_PUTT, id: createId() }));
   }
 
   function removeLastStroke(): void {
@@ -85,8 +92,7 @@ export function useGolferActions(hole: RoundHole): GolferActions {
     incrementCount,
     decrementCount,
     addStroke,
-    addPutt: () =>
-      applyEdit((current) => upsertStroke(current, { ...DEFAULT_PUTT, id: createId() })),
+    addPutt,
     editStroke: openStrokeDetail,
   };
 }

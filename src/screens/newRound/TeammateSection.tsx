@@ -9,6 +9,7 @@ import { createHandicapDraft } from '@/domain/input';
 import { MAX_TEAMMATES } from '@/domain/round';
 import { suggestTeammates, type TeammateDraft } from '@/domain/roundDraft';
 import type { TeammateDetails } from '@/domain/types';
+import { useBlockTouches } from '@/hooks/useBlockTouches';
 import { useServices } from '@/hooks/useServices';
 import { GUTTER } from '@/theme/metrics';
 
@@ -30,6 +31,7 @@ export function TeammateSection({
   onChange,
 }: TeammateSectionProps): ReactNode {
   const { createId } = useServices();
+  const blockTouches = useBlockTouches();
   const isFull = teammates.length >= MAX_TEAMMATES;
   const suggestions = isFull
     ? []
@@ -42,19 +44,24 @@ export function TeammateSection({
     ]);
   }
 
+  function removeTeammate(teammate: TeammateDraft): void {
+    blockTouches();
+    onChange(teammates.filter((other) => other !== teammate));
+  }
+
   return (
     <Section title={`Teammates · ${teammates.length} of ${MAX_TEAMMATES}`}>
       <Card isFlush>
-        {teammates.map((teammate) => (
+        {teammates.map((teammate, index) => (
           <TeammateEditor
             key={teammate.id}
             draft={teammate}
-            teammateNumber={teammates.indexOf(teammate) + 1}
+            teammateNumber={index + 1}
             getPlayingHandicap={getPlayingHandicap}
             onChange={(draft) =>
               onChange(teammates.map((other) => (other === teammate ? draft : other)))
             }
-            onRemove={() => onChange(teammates.filter((other) => other !== teammate))}
+            onRemove={() => removeTeammate(teammate)}
           />
         ))}
         <Row wraps style={styles.actions}>
