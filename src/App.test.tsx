@@ -58,9 +58,12 @@ it('recovers from a render error on Home, with nothing deleted', async () => {
 
 it('shows a failed read as an error, not as an empty list', async () => {
   const { driver } = await openTestDatabase({ rounds: [buildFinishedRound()] });
-  const beforeStatement = jest.fn();
-  await launchApp(interceptStatements(driver, beforeStatement));
-  beforeStatement.mockRejectedValue(new Error('disk I/O error'));
+  function failPagedReads(sql: string) {
+    if (sql.includes('LIMIT')) {
+      throw new Error('disk I/O error');
+    }
+  }
+  await launchApp(interceptStatements(driver, failPagedReads));
 
   await selectTab('History');
 
