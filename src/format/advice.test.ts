@@ -62,6 +62,6 @@ it('gives no advice from 17 logged holes', () => {
   expect(buildAdvice([[CHIP, CHIP]], 17)?.headline).toBe('Log 1 more hole to see what to practise');
 });
 
-it('invents no fault when no stroke is lost', () => {
+it('names no weakness when no stroke is lost', () => {
   expect(buildAdvice([])?.headline).toBe('You are giving nothing away');
 });

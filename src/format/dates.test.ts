@@ -13,6 +13,6 @@ it.each([
   ['2027-05-22T14:00:00.000Z', '22 May'],
   ['2026-07-22T14:00:00.000Z', '22 Jul'],
   ['2026-06-22T14:00:00.000Z', '22 Jun ’26'],
-])('shows the year of %s only if its month has come round again', (timestamp, expected) => {
+])('shows the year of %s only if it is 12 or more months old', (timestamp, expected) => {
   expect(formatShortDate(timestamp)).toBe(expected);
 });
