@@ -104,7 +104,7 @@ export function ComparisonSection({ layout, choice, onChange }: ComparisonSectio
               onPress={() => selectChoice({ roundId: id })}
             />
           ))}
-        {!pages.isSuccess && <InlineQueryFallback query={pages} />}
+        {!pages.isSuccess && !pages.isFetchNextPageError && <InlineQueryFallback query={pages} />}
         {pages.hasNextPage && <NextPageButton query={pages} />}
       </BottomSheet>
     </Section>

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { createRange } from '@/domain/collections';
 import { buildFinishedRound, buildRound } from '@test/builders';
 import { ANSTRUTHER, HERON_CREEK, WOBURN } from '@test/courses';
 import {
@@ -64,6 +65,18 @@ it.each([
   await pressButton('Start round');
 
   expect((await rounds.findActiveRound())?.compareRoundId).toBe(expected);
+});
+
+it('shows one error when older rounds fail to load', async () => {
+  const { driver } = await openNewRound({
+    rounds: createRange(0, 11).map(() => buildFinishedRound()),
+  });
+  await pressButton(/^Change the round/);
+  jest.spyOn(driver, 'selectRows').mockRejectedValue(new Error('disk I/O error'));
+
+  await pressButton('Show older rounds');
+
+  expect(screen.getAllByText('Couldn’t load your earlier rounds.')).toHaveLength(1);
 });
 
 it('adds a recent teammate with their last index in one tap', async () => {
