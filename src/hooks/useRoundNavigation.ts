@@ -34,7 +34,6 @@ export function useRoundNavigation(): RoundNavigation {
       if (holeNumber !== undefined) {
         editRound({ currentHole: holeNumber });
       }
-      services.refreshQueries();
       navigation.navigate('HoleScoring');
     }, READ_FAILED_MESSAGE);
   }
