@@ -8,16 +8,10 @@ import type { Course, IdGenerator, Round, RoundHole } from '@/domain/types';
 import { HERON_CREEK, LARCH_HILL, MILL_LANE, OLD_QUARRY } from './courses';
 import { createRandom } from './random';
 import { pauseOnHole, SAMPLE_TEAMMATES, simulateRound } from './simulateRound';
+import type { DataSet } from './storeDataSet';
 
 const RANDOM_SEED = 2027;
 const SAM = { name: 'Sam', handicapIndex: 18 };
-
-export interface DataSet {
-  player: { name: string; handicapIndex: number };
-  courses: Course[];
-  /** Oldest first. */
-  rounds: Round[];
-}
 
 interface ScheduledRound {
   course: Course;

@@ -1,15 +1,10 @@
 import type { SqlDriver } from '@/services/database/driver';
 import { openExpoDriver } from '@/services/database/expoDriver';
-import { openRepositories, type Repositories } from '@/services/database/repositories';
+import { openRepositories } from '@/services/database/repositories';
 import { createUuid } from '@/services/ids';
 
-import {
-  buildLimitCases,
-  buildLongHistory,
-  buildQuickCountHistory,
-  buildSeason,
-  type DataSet,
-} from './dataSets';
+import { buildLimitCases, buildLongHistory, buildQuickCountHistory, buildSeason } from './dataSets';
+import { type DataSet, storeDataSet } from './storeDataSet';
 
 const DATA_SET_BUILDERS = new Map<string, () => DataSet>([
   ['sample', () => buildSeason(createUuid)],
@@ -23,21 +18,6 @@ const DATA_SET_BUILDERS = new Map<string, () => DataSet>([
 
 /** The others are rebuilt in memory, because expo-sqlite keeps at most six files in a browser. */
 const PERSISTENT_SEEDS = ['sample', 'medium', 'large'];
-
-/** The player's name is written last, so its presence marks a complete data set. */
-async function storeDataSet(
-  repositories: Repositories,
-  { player, courses, rounds }: DataSet,
-): Promise<void> {
-  for (const course of courses) {
-    await repositories.courses.upsertCourse(course.id, course);
-    await repositories.courses.setCourseArchived(course.id, course.archived);
-  }
-  for (const round of rounds) {
-    await repositories.rounds.insertRound(round);
-  }
-  await repositories.player.upsertPlayer(player.name, player.handicapIndex);
-}
 
 /** Opens the separate database of `seedName`, and fills it on first use. */
 export async function openSeededDriver(seedName: string): Promise<SqlDriver> {

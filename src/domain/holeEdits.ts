@@ -1,5 +1,5 @@
 import { createRange } from './collections';
-import { countHoleStrokes, type HoleScore } from './scoring';
+import { countHoleStrokes, type HoleScore, isLogged } from './scoring';
 import type { RoundHole, RoundStatus, Stroke } from './types';
 
 export const MAX_HOLE_STROKES = 15;
@@ -19,7 +19,7 @@ export function findHoleViolation(hole: RoundHole, status: RoundStatus): HoleVio
 
 /** Sets the quick count; a `strokeCount` below 1 clears it. A logged hole has no quick count. */
 export function setQuickStrokes(hole: RoundHole, strokeCount: number): RoundHole {
-  if (hole.strokes.length > 0) {
+  if (isLogged(hole)) {
     return hole;
   }
   return { ...hole, quickStrokes: strokeCount < 1 ? null : strokeCount };

@@ -1,7 +1,7 @@
 import { countWhere, sumBy } from './collections';
 import { sumPar } from './course';
 import { calculateStrokesReceived } from './handicap';
-import type { Round, RoundHole, Teammate } from './types';
+import type { Round, RoundHole, SwingType, Teammate } from './types';
 
 /** One player's result on one hole. */
 export interface HoleScore {
@@ -58,9 +58,13 @@ export function countHoleStrokes(hole: RoundHole): number | null {
   return isLogged(hole) ? hole.strokes.length + countPenalties(hole) : hole.quickStrokes;
 }
 
+export function countSwings(hole: RoundHole, ...swingTypes: SwingType[]): number {
+  return countWhere(hole.strokes, (stroke) => swingTypes.includes(stroke.swingType));
+}
+
 /** Returns null for a hole without stroke records, whose putts are unknown. */
 export function countPutts(hole: RoundHole): number | null {
-  return isLogged(hole) ? countWhere(hole.strokes, (stroke) => stroke.swingType === 'putt') : null;
+  return isLogged(hole) ? countSwings(hole, 'putt') : null;
 }
 
 /** True for a logged hole whose last stroke is not a putt: it is still in play, or was chipped in. */

@@ -1,6 +1,6 @@
 /** Returns "1 hole" or "2 holes". */
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count: number, singular: string): string {
+  return `${count} ${singular}${count === 1 ? '' : 's'}`;
 }
 
 /** Joins the non-empty `parts` with a middle dot. */

@@ -54,6 +54,11 @@ export function useRound(roundId: string | null): UseQueryResult<Round | null> {
   return useQuery(createRoundQuery(useServices().rounds, roundId));
 }
 
+/** Returns the round that `round` is played against, or null if there is none or it is loading. */
+export function useComparisonRound(round: Round | null | undefined): Round | null {
+  return useRound(round?.compareRoundId ?? null).data ?? null;
+}
+
 export function createBestRoundQuery(
   history: HistoryRepository,
   layout: CourseLayout,

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Round } from '@/domain/types';
 import { formatMediumDate } from '@/format/dates';
 import { joinDetails } from '@/format/text';
-import { useRound } from '@/hooks/queries';
+import { useComparisonRound } from '@/hooks/queries';
 import { useRoundHeadline } from '@/hooks/useRoundHeadline';
 import { CARD_GAP, GUTTER } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/useAppTheme';
@@ -27,7 +27,7 @@ interface ScorecardImageProps {
 export function ScorecardImage({ ref, round }: ScorecardImageProps): ReactNode {
   const styles = useStyles();
   const headline = useRoundHeadline(round);
-  const comparisonRound = useRound(round.compareRoundId).data ?? null;
+  const comparisonRound = useComparisonRound(round);
   return (
     <View aria-hidden style={styles.offscreen}>
       <View ref={ref} collapsable={false} style={styles.image}>

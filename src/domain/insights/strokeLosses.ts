@@ -1,7 +1,7 @@
 import { countWhere, findMode, sumBy } from '../collections';
-import { countPenalties } from '../scoring';
+import { countPenalties, countSwings } from '../scoring';
 import { isPenaltyLocation } from '../strokeSuggestion';
-import type { Club, RoundHole, SwingType } from '../types';
+import type { Club, RoundHole } from '../types';
 import { scaleToEighteenHoles } from './averages';
 
 export const MIN_LOGGED_HOLES_FOR_ADVICE = 18;
@@ -23,10 +23,6 @@ interface LossRule {
   countStrokes: (hole: RoundHole) => number;
   /** Strokes of the category that a hole can have without a loss. */
   allowance: number;
-}
-
-function countSwings(hole: RoundHole, ...swingTypes: SwingType[]): number {
-  return countWhere(hole.strokes, (stroke) => swingTypes.includes(stroke.swingType));
 }
 
 const LOSS_RULES: Record<LossCategory, LossRule> = {

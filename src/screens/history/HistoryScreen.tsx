@@ -7,7 +7,7 @@ import { MessageView } from '@/components/MessageView';
 import { QueryFallbackScreen } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { useCourses, useRoundPages } from '@/hooks/queries';
+import { useCourses } from '@/hooks/queries';
 import { useRoundNavigation } from '@/hooks/useRoundNavigation';
 import type { HistorySegment, TabParamList } from '@/navigation/routes';
 import { GUTTER } from '@/theme/metrics';
@@ -28,7 +28,6 @@ export function HistoryScreen({
   const playedCourses = coursesQuery.data?.filter((course) => course.roundCount > 0) ?? [];
   // The filter lapses when the last round on its course is deleted.
   const courseId = playedCourses.find((course) => course.id === route.params?.courseId)?.id;
-  const roundsQuery = useRoundPages({ courseId }, segment === 'Rounds');
   const header = <TabHeader title="History" />;
 
   if (!coursesQuery.isSuccess) {
@@ -62,7 +61,7 @@ export function HistoryScreen({
         onChange={(value) => navigation.setParams({ courseId: value })}
       />
       {segment === 'Rounds' ? (
-        <RoundList key={courseId} query={roundsQuery} />
+        <RoundList key={courseId} courseId={courseId} />
       ) : (
         <InsightsView key={courseId} courseId={courseId} />
       )}

@@ -1,4 +1,3 @@
-import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList, type ListRenderItemInfo } from 'react-native';
 
@@ -7,14 +6,12 @@ import { RoundListItem } from '@/components/round/RoundListItem';
 import { Section } from '@/components/Section';
 import type { RoundOverview } from '@/domain/roundOverview';
 import { formatMonth } from '@/format/dates';
+import { useRoundPages } from '@/hooks/queries';
 
 import { LIST_STYLES } from './listStyles';
 
-export function RoundList({
-  query,
-}: {
-  query: UseInfiniteQueryResult<RoundOverview[]>;
-}): ReactNode {
+export function RoundList({ courseId }: { courseId: string | undefined }): ReactNode {
+  const query = useRoundPages({ courseId });
   const overviews = query.data;
   if (overviews === undefined || query.isRefetchError) {
     return <QueryFallback query={query} />;

@@ -5,7 +5,7 @@ import { Screen } from '@/components/Screen';
 import { getRoundLayout } from '@/domain/comparison';
 import { getCurrentHole } from '@/domain/round';
 import { countHoleStrokes } from '@/domain/scoring';
-import { useClubUsages, useRound } from '@/hooks/queries';
+import { useClubUsages, useComparisonRound } from '@/hooks/queries';
 import { useOpenRound, useRoundActions } from '@/hooks/useOpenRound';
 
 import { ComparisonStrip } from './ComparisonStrip';
@@ -20,7 +20,7 @@ import { useRoundExit } from './useRoundExit';
 export function HoleScoringScreen(): ReactNode {
   const round = useOpenRound();
   const { editRound } = useRoundActions();
-  const comparisonRound = useRound(round.compareRoundId).data ?? null;
+  const comparisonRound = useComparisonRound(round);
   const hole = getCurrentHole(round);
   const { scrollRef, trackOffset, strokeButtonsRef, teammatePadRef, revealTeammatePad } =
     useAutoScroll(hole.number, hole.strokes.length);

@@ -13,7 +13,7 @@ import type { Round } from '@/domain/types';
 import { STATUS_LABELS } from '@/format/labels';
 import { formatTeeName } from '@/format/rounds';
 import { joinDetails } from '@/format/text';
-import { useRound } from '@/hooks/queries';
+import { useComparisonRound } from '@/hooks/queries';
 import { useRoundNavigation } from '@/hooks/useRoundNavigation';
 import { STATUS_ICONS } from '@/theme/icons';
 import { createThemedStyles } from '@/theme/useAppTheme';
@@ -21,7 +21,7 @@ import { createThemedStyles } from '@/theme/useAppTheme';
 export function ActiveRoundCard({ round }: { round: Round }): ReactNode {
   const styles = useStyles();
   const { openScoring } = useRoundNavigation();
-  const comparisonRound = useRound(round.compareRoundId).data ?? null;
+  const comparisonRound = useComparisonRound(round);
   return (
     <Card>
       <CardHeader

@@ -18,7 +18,7 @@ import { createHomeQuery } from './homeQuery';
 import { NextStepCard } from './NextStepCard';
 
 /** Loads Courses, History and New Round once Home is shown, so that they open with content. */
-function TabDataPreloader(): ReactNode {
+function QueryPreloader(): ReactNode {
   useCourses();
   useRoundPages({});
   useQuery(createNewRoundQuery(useServices()));
@@ -46,7 +46,7 @@ export function HomeScreen(): ReactNode {
       ) : (
         <FeatureList />
       )}
-      <TabDataPreloader />
+      <QueryPreloader />
     </Screen>
   );
 }

@@ -8,13 +8,13 @@ import { Screen } from '@/components/Screen';
 import { rankStandings } from '@/domain/leaderboard';
 import { describeLeaderboard } from '@/format/standings';
 import { joinDetails } from '@/format/text';
-import { useRound } from '@/hooks/queries';
+import { useComparisonRound } from '@/hooks/queries';
 import { useOpenRound } from '@/hooks/useOpenRound';
 import type { RootScreenProps } from '@/navigation/routes';
 
 export function LeaderboardScreen({ navigation }: RootScreenProps<'Leaderboard'>): ReactNode {
   const round = useOpenRound();
-  const comparisonRound = useRound(round.compareRoundId).data ?? null;
+  const comparisonRound = useComparisonRound(round);
   const standings = rankStandings(round, comparisonRound);
   const { headline, basis } = describeLeaderboard(round, comparisonRound, standings);
   return (

@@ -10,7 +10,7 @@ import { Screen } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import type { Round } from '@/domain/types';
 import { formatMediumDate } from '@/format/dates';
-import { useRound } from '@/hooks/queries';
+import { useComparisonRound, useRound } from '@/hooks/queries';
 import { useDialog } from '@/hooks/useDialog';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useRoundActions } from '@/hooks/useOpenRound';
@@ -36,7 +36,7 @@ export function RoundDetailScreen({
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Scorecard');
   const query = useRound(route.params.roundId);
   const round = query.data;
-  const comparisonRound = useRound(round?.compareRoundId ?? null).data ?? null;
+  const comparisonRound = useComparisonRound(round);
 
   async function deleteAndClose(): Promise<void> {
     await removeRound(route.params.roundId);

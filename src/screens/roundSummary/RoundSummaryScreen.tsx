@@ -15,7 +15,7 @@ import { Section } from '@/components/Section';
 import { rankStandings } from '@/domain/leaderboard';
 import { formatWeekdayDate } from '@/format/dates';
 import { joinDetails } from '@/format/text';
-import { useRound } from '@/hooks/queries';
+import { useComparisonRound } from '@/hooks/queries';
 import { useExclusiveAction } from '@/hooks/useExclusiveAction';
 import { useOpenRound, useRoundActions } from '@/hooks/useOpenRound';
 import { useRoundHeadline } from '@/hooks/useRoundHeadline';
@@ -34,7 +34,7 @@ export function RoundSummaryScreen({
   const { editRound, saveChanges } = useRoundActions();
   const runAction = useExclusiveAction();
   const headline = useRoundHeadline(round);
-  const comparisonRound = useRound(round.compareRoundId).data ?? null;
+  const comparisonRound = useComparisonRound(round);
   const standings = rankStandings(round, comparisonRound);
 
   usePreventRemove(true, ({ data }) => {

@@ -61,7 +61,7 @@ export const deviceExportService: ExportService = {
       async () => (await printToFileAsync({ html, margins: IOS_MARGINS })).uri,
     ).catch(classifyError),
 
-  // The default iOS renderer can return a blank image for a view outside the window.
+  // The default iOS renderer can return a blank image for a large view and still report success.
   shareImage: ({ view, ...request }) =>
     shareFile(request, PNG_TYPE, () =>
       captureRef(view, { format: 'png', useRenderInContext: true }),
